@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { ageOn } from '../dates.js';
+import { LIMITS } from '../limits.js';
+import { SUGAR_UNITS, UNIT_SYSTEMS } from '../units.js';
+import { measureField, textField } from './fields.js';
+
+export const SEXES = ['female', 'male'];
+export const ACTIVITY_LEVELS = ['sedentary', 'light', 'moderate', 'active', 'very_active'];
+export const CONDITIONS = [
+  'hypertension',
+  'diabetes',
+  'heart_disease',
+  'joint_problems',
+  'pregnancy',
+  'asthma',
+  'kidney_disease',
+];
+
+const ADULT_AGE = 18;
+
+const birthDateField = (clock) =>
+  z.iso
+    .date({ abort: true, error: 'Enter a real date, with a four-digit year.' })
+    .refine((date) => date >= '1900', 'Enter a date from 1900 on.')
+    .refine((date) => ageOn(date, clock.now()) >= 0, 'The birth date can’t be in the future.')
+    .refine((date) => ageOn(date, clock.now()) >= ADULT_AGE, `You must be ${ADULT_AGE} or over.`);
+
+/** The fields of a profile that its owner may edit. */
+export const profileSchema = (clock) =>
+  z.object({
+    name: textField(LIMITS.nameChars, 'Enter your name.'),
+    sex: z.enum(SEXES, 'Choose your sex.'),
+    birthDate: birthDateField(clock),
+    heightCm: measureField('height'),
+    activityLevel: z.enum(ACTIVITY_LEVELS, 'Choose your activity level.'),
+    conditions: z
+      .array(z.enum(CONDITIONS, 'Not a known condition.'))
+      .overwrite((conditions) => [...new Set(conditions)]),
+    units: z.enum(UNIT_SYSTEMS, 'Choose metric or imperial.'),
+    sugarUnit: z.enum(SUGAR_UNITS, 'Choose a blood sugar unit.'),
+    vegetarian: z.boolean(),
+  });
+
+export const isOnboarded = (profile) => Boolean(profile.sex && profile.heightCm && profile.activityLevel);
