@@ -1,0 +1,62 @@
+import cors from '@fastify/cors';
+import { COLLECTIONS, LIMITS } from '@wendwell/core';
+import Fastify, { LogController } from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import { openDatabase } from './database.js';
+import { errorForLog, sendError } from './errors.js';
+import { createMailer } from './mailer.js';
+import { authRoutes } from './modules/auth/routes.js';
+import { requireAccess } from './modules/auth/sessions.js';
+import { entryRoutes } from './modules/entries/routes.js';
+import { goalRoutes } from './modules/goal/routes.js';
+import { healthRoutes } from './modules/health/routes.js';
+import { profileRoutes } from './modules/profile/routes.js';
+
+const SYSTEM_CLOCK = { now: () => new Date() };
+
+/** The API, ready to listen. */
+export function buildApp(settings, clock = SYSTEM_CLOCK) {
+  const app = Fastify({
+    logger: { serializers: { err: errorForLog } },
+    // Even the fact that someone saved a mood check is private, so requests are not logged.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: LIMITS.bodyBytes,
+    requestTimeout: 180_000,
+    trustProxy: settings.TRUST_PROXY,
+    frameworkErrors: sendError,
+  });
+
+  app.decorate('clock', clock);
+  app.decorate('mailer', createMailer(settings));
+  app.decorate(
+    'db',
+    openDatabase(settings.DATABASE_URL, (err) => app.log.warn({ err }, 'A database connection was lost')),
+  );
+  app.addHook('onClose', () => app.db.pool.end());
+
+  app.setValidatorCompiler(validatorCompiler);
+  // Response schemas document the API. Each query names its columns, so replies need no second pass.
+  app.setSerializerCompiler(() => JSON.stringify);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler((request, reply) => reply.code(404).send({ message: 'There is no such call.' }));
+
+  if (settings.CORS_ORIGIN) {
+    app.register(cors, {
+      origin: settings.CORS_ORIGIN.split(','),
+      methods: ['GET', 'POST', 'PUT', 'DELETE'],
+      maxAge: 600,
+    });
+  }
+
+  app.register(async (api) => {
+    api.decorateRequest('userId', null);
+    api.addHook('onRequest', requireAccess);
+    api.register(healthRoutes);
+    api.register(authRoutes);
+    api.register(profileRoutes);
+    api.register(goalRoutes);
+    for (const name of Object.keys(COLLECTIONS)) api.register(entryRoutes, { name });
+  });
+
+  return app;
+}

@@ -1,0 +1,31 @@
+import { selectList, setList } from '../../database.js';
+import { signedOut } from '../auth/sessions.js';
+
+const EDITABLE = [
+  'name',
+  'sex',
+  'birthDate',
+  'heightCm',
+  'activityLevel',
+  'conditions',
+  'units',
+  'sugarUnit',
+  'vegetarian',
+];
+
+const READ = `SELECT id, email, ${selectList([...EDITABLE, 'isCoordinator', 'createdAt'])} FROM users WHERE id = $1`;
+const WRITE = `UPDATE users SET ${setList(EDITABLE, 2)} WHERE id = $1`;
+
+export async function readProfile(db, userId) {
+  const profile = await db.one(READ, [userId]);
+  if (!profile) throw signedOut();
+  return profile;
+}
+
+/** Reads the profile, and holds back this user's other writes until the transaction ends. */
+export async function lockProfile(tx, userId) {
+  await tx.run('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
+  return readProfile(tx, userId);
+}
+
+export const writeProfile = (tx, profile) => tx.run(WRITE, [profile.id, ...EDITABLE.map((field) => profile[field])]);
