@@ -1,0 +1,23 @@
+import { ActivityIndicator, Pressable } from 'react-native';
+import { colors } from '../../../constants/theme.js';
+import { Icon } from '../Icon/index.js';
+import { styles } from './styles.js';
+
+/** `variant` is `tile`, `round` or `bare`. */
+export function IconButton({ icon, label, variant = 'tile', busy = false, onPress }) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-busy={busy}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.button, styles[variant], pressed && styles.pressed]}
+    >
+      {busy ? (
+        <ActivityIndicator color={colors.control} aria-hidden />
+      ) : (
+        <Icon name={icon} size={24} color={colors.control} />
+      )}
+    </Pressable>
+  );
+}

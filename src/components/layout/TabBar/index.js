@@ -1,0 +1,46 @@
+import { Pressable, View } from 'react-native';
+import { colors } from '../../../constants/theme.js';
+import { Icon } from '../../common/Icon/index.js';
+import { Text } from '../../common/Text/index.js';
+import { styles } from './styles.js';
+
+function Tab({ name, icon, isCentre, active, onPress }) {
+  const ink = active ? colors.tabActive : colors.tabIdle;
+  return (
+    <Pressable
+      role="tab"
+      aria-label={name}
+      aria-selected={active}
+      onPress={onPress}
+      style={({ pressed }) => [styles.tab, isCentre && styles.centreTab, pressed && styles.pressed]}
+    >
+      {isCentre && (
+        <View style={styles.disc}>
+          <Icon name={icon} size={36} color={colors.onControl} />
+        </View>
+      )}
+      <View style={[styles.pill, isCentre && styles.centrePill, active && styles.activePill]}>
+        {!isCentre && <Icon name={icon} size={26} color={ink} />}
+        <Text color={ink} numberOfLines={1} allowFontScaling={false} style={styles.label}>
+          {name}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
+
+export function TabBar({ state, descriptors, navigation, insets }) {
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map(({ key, name }, index) => (
+        <Tab
+          key={key}
+          name={name}
+          {...descriptors[key].options.tab}
+          active={index === state.index}
+          onPress={() => navigation.navigate(name)}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import { adviseExercise } from '@wendwell/core';
+import { ReadinessAlerts } from '../../components/exercise/ReadinessAlerts/index.js';
+import { WeekCard } from '../../components/exercise/WeekCard/index.js';
+import { Button, Columns, Page } from '../../components/index.js';
+import { useRule } from '../../stores/records.js';
+import { BmiCard } from './BmiCard.js';
+import { Greeting } from './Greeting.js';
+import { LastActivity } from './LastActivity.js';
+import { SyncStatus } from './SyncStatus.js';
+
+export function Home({ navigation }) {
+  const advice = useRule(adviseExercise);
+  return (
+    <Page>
+      <Greeting />
+      <ReadinessAlerts alerts={advice.alerts} />
+      <SyncStatus />
+      <Columns least={150}>
+        <Button icon="play" label="Start activity" onPress={() => navigation.navigate('Track')} />
+      </Columns>
+      <BmiCard />
+      <WeekCard advice={advice} tellsReadiness />
+      <LastActivity />
+    </Page>
+  );
+}

@@ -1,0 +1,27 @@
+import { Badge, Banner, Inline } from '../../components/index.js';
+import { useLocationAccess } from '../../stores/recording.js';
+import { useSignal } from './useSignal.js';
+
+export function LiveStatus({ session, now }) {
+  const { allowed } = useLocationAccess();
+  const { label, tone, note, counts } = useSignal(now);
+
+  if (session.status === 'paused') {
+    return (
+      <Inline>
+        <Badge tone="warning" label="Paused: nothing is counted" />
+      </Inline>
+    );
+  }
+
+  const isStill = counts && session.odometer.speedMps === 0;
+  return (
+    <>
+      <Inline spread>
+        {isStill ? <Badge tone="warning" label="Not moving" /> : <Badge tone="accent" label="Recording" />}
+        <Badge tone={tone} label={label} />
+      </Inline>
+      {allowed && <Banner tone={tone} icon="satellite-variant" message={note} />}
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+import { createGuestApi } from '../api/index.js';
+import { prepareStorage } from './storage/format.js';
+import { openUser } from './user.js';
+
+const SESSION_ENDED = 'Your session has ended. Sign in again, and anything unsent will upload.';
+
+/** Who is signed in. `state.user` is their services, or null. */
+export function createAccount(device, locationAccess) {
+  const api = createGuestApi(device.http);
+  const mutex = new Mutex();
+  const state = createStore(() => ({ started: false, failure: null, user: null, notice: null }));
+  // Held in memory only, so that confirming the address can go straight on to signing in.
+  let unconfirmed = null;
+
+  async function enter(signIn) {
+    const user = await openUser({
+      ...signIn,
+      device,
+      locationAccess,
+      onUnauthorized: () => leave(user, SESSION_ENDED),
+    });
+    state.setState({ user, notice: null });
+    return user;
+  }
+
+  const leave = (user, notice) =>
+    mutex.runExclusive(async () => {
+      if (state.getState().user !== user) return;
+      await user.close();
+      await device.secret.remove();
+      state.setState({ user: null, notice });
+    });
+
+  async function restore() {
+    await prepareStorage(device);
+    const signIn = JSON.parse(await device.secret.get());
+    await (signIn ? enter(signIn) : device.location.stop());
+    state.setState({ started: true, failure: null });
+  }
+
+  async function signIn(credentials) {
+    unconfirmed = credentials;
+    const { token, userId } = await api.signIn(credentials);
+    unconfirmed = null;
+    await mutex.runExclusive(async () => {
+      if (state.getState().user) return;
+      await device.secret.set(JSON.stringify({ token, userId }));
+      const user = await enter({ token, userId });
+      user.records.refresh();
+      user.recording.watch();
+    });
+  }
+
+  return {
+    state,
+
+    /** Opens what is stored, once, and resolves to the signed-in user, if any. */
+    start: () =>
+      mutex.runExclusive(async () => {
+        if (!state.getState().started) await restore().catch((failure) => state.setState({ failure }));
+        return state.getState().user;
+      }),
+
+    signIn,
+    resendCode: api.resend,
+    forgotPassword: api.forgot,
+
+    signUp(details) {
+      unconfirmed = { email: details.email, password: details.password };
+      return api.signUp(details);
+    },
+
+    // A code works once. If its reply was lost, the second try is refused, but signing in then succeeds.
+    async verify(proof) {
+      const refusal = await api.verify(proof).then(
+        () => null,
+        (error) => error,
+      );
+      await signIn(unconfirmed).catch((error) => Promise.reject(refusal ?? error));
+    },
+
+    async resetPassword({ email, code, password }) {
+      await api.reset({ email, code, password });
+      await signIn({ email, password });
+    },
+
+    signOut() {
+      const { user } = state.getState();
+      user.revoke();
+      return leave(user, null);
+    },
+  };
+}
