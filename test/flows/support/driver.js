@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+import { PASSWORD } from '../../../dev/sample/logins.js';
+import { addLogin } from '../../../dev/sample/seed.js';
+import { aMetric } from '../../../server/test/support/rows.js';
+
+/** An onboarded account: a woman of 165 cm and 70 kg, unless told otherwise. */
+export const addPerson = (site, { age = 30, account, profile, entries, ...rest } = {}) =>
+  addLogin(site, {
+    account: {
+      email: `${randomUUID().slice(0, 8)}@example.com`,
+      name: 'Ann Walker',
+      birthDate: `${new Date().getFullYear() - age}-01-01`,
+      ...account,
+    },
+    profile: { sex: 'female', heightCm: 165, activityLevel: 'moderate', ...profile },
+    entries: { metrics: [aMetric()], ...entries },
+    ...rest,
+  });
+
+/** Uses the app in a page as a person would: by the names of what is on screen. */
+export function driverOf(page, site) {
+  const byRole = (role) => (name) => page.getByRole(role, { name, exact: true }).last();
+
+  const app = {
+    page,
+    button: byRole('button'),
+    heading: byRole('heading'),
+    group: byRole('group'),
+    picture: byRole('img'),
+    input: byRole('textbox'),
+    dialog: () => page.getByRole('dialog'),
+    // Tabs that are not in front stay in the document, hidden from assistive technology only.
+    text: (text) => page.getByText(text).and(page.locator(':visible:not([aria-hidden=true] *, aside *)')),
+
+    tap: (name) => app.button(name).click(),
+    back: () => app.tap('Go back'),
+    choose: (name) => byRole('radio')(name).click(),
+    tick: (name) => byRole('checkbox')(name).click(),
+    openTab: (name) => byRole('tab')(name).click(),
+    confirm: (name) => app.dialog().getByRole('button', { name, exact: true }).click(),
+    async fill(fields) {
+      for (const [name, value] of Object.entries(fields)) await app.input(name).fill(String(value));
+    },
+
+    open: () => page.goto(site.appUrl),
+    async setWorld(changes) {
+      await page.waitForFunction(() => window.standIns);
+      await page.evaluate((state) => window.standIns.world.setState(state), changes);
+    },
+    travel: (seconds, speedMps) => page.evaluate((args) => window.standIns.travel(...args), [seconds, speedMps]),
+    skip: (seconds) => page.evaluate((ms) => window.standIns.skip(ms), seconds * 1000),
+
+    async signIn(email, password = PASSWORD) {
+      await app.tap('Sign in');
+      await app.fill({ 'E-mail': email, Password: password });
+      await app.tap('Sign in');
+    },
+
+    /** Opens the app on Home as a new person. */
+    async openAs(person) {
+      const login = await addPerson(site, person);
+      await app.open();
+      await app.signIn(login.email);
+      await app.button('Start activity').waitFor();
+      return login;
+    },
+
+    /** Starts a session in which only `travel` moves. */
+    async startTracking() {
+      await app.setWorld({ permission: 'always', speedMps: 0 });
+      await app.openTab('Track');
+      await app.tap('Start');
+      await app.button('Pause').waitFor();
+    },
+  };
+  return app;
+}
