@@ -1,0 +1,3 @@
+import { General } from './covers.js';
+
+export const SCENES = { general: General };
