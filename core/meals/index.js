@@ -1,0 +1,2 @@
+export { planMeals, swapMeal } from './plan.js';
+export { describeItem } from './serving.js';
