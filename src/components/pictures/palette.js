@@ -30,7 +30,7 @@ export const paint = {
 };
 
 export const skins = { fair: '#F5CDB6', olive: '#E0AC86', tan: '#C68A62', brown: '#A56B4A', deep: '#84523B' };
-export const hairs = { black: '#26233F', brown: '#5C3A36', auburn: '#A9553C', silver: '#A9A8BC' };
+export const hairs = { black: '#26233F', brown: '#5C3A36', auburn: '#A9553C', silver: '#A9A8BC', white: '#E9E7EE' };
 
 const channels = (hex) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16));
 

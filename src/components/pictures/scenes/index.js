@@ -1,3 +1,8 @@
-import { General } from './covers.js';
+import { covers } from './covers.js';
+import { good } from './good.js';
+import { high } from './high.js';
+import { mild } from './mild.js';
+import { moderate } from './moderate.js';
 
-export const SCENES = { general: General };
+/** Each scene is drawn back to front on a canvas of 320 by 200. */
+export const SCENES = { ...good, ...mild, ...moderate, ...high, ...covers };
