@@ -21,8 +21,8 @@ export const GUIDES = {
       text: 'A short stroll counts, and so do a few stretches in a chair. Go at your own pace, within any advice from your doctor or midwife.',
     },
     {
-      scene: 'balcony',
-      alt: 'A man waters pot plants on a balcony above the rooftops.',
+      scene: 'garden',
+      alt: 'A man waters pot plants beside a garden shed.',
       title: 'Keep some time for you',
       text: 'Set aside a few minutes for something you care about, such as music, plants or a book. It doesn’t have to be useful.',
     },
@@ -73,10 +73,10 @@ export const GUIDES = {
       text: 'You don’t need to explain it all. “I’ve been finding things hard lately” is enough to start with.',
     },
     {
-      scene: 'washingLine',
-      alt: 'A woman hangs one towel on a washing line in a garden.',
+      scene: 'curtains',
+      alt: 'A woman draws back a curtain, and sunlight falls across the floor.',
       title: 'One small thing at a time',
-      text: 'Choose something that takes a few minutes, such as washing your face or hanging up a towel. It is fine to rest afterwards.',
+      text: 'Choose something that takes a few minutes, such as opening the curtains or washing your face. It is fine to rest afterwards.',
     },
     {
       scene: 'soup',

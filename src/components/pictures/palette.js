@@ -18,6 +18,7 @@ export const paint = {
   cream: colors.warningFill,
 
   // The interface has no use for these, so they stay out of the theme.
+  sky: '#D5DEF8',
   haze: '#CDC5F0',
   blush: '#F7E4EA',
   petal: '#EBC5D5',
@@ -29,13 +30,16 @@ export const paint = {
   pine: '#5A917F',
 };
 
-export const skins = { fair: '#F5CDB6', olive: '#E0AC86', tan: '#C68A62', brown: '#A56B4A', deep: '#84523B' };
+export const skins = { fair: '#F5CDB6', olive: '#E0AC86', tan: '#C68A62', brown: '#A56B4A', deep: '#8D5940' };
 export const hairs = { black: '#26233F', brown: '#5C3A36', auburn: '#A9553C', silver: '#A9A8BC', white: '#E9E7EE' };
 
 const channels = (hex) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16));
 
-/** A colour in shadow. It is opaque, so that shapes which overlap show no seam. */
+/**
+ * A colour in shadow. It is opaque, so that overlapping shapes show no seam, and it deepens as it darkens,
+ * because mixing in grey turns skin and yellows muddy.
+ */
 export function shade(color, amount = 0.14) {
-  const dark = channels(paint.ink);
-  return `rgb(${channels(color).map((value, i) => Math.round(value + (dark[i] - value) * amount))})`;
+  const darken = (value) => Math.round(255 * (value / 255) ** (1 + amount * 1.2) * (1 - amount * 0.5));
+  return `rgb(${channels(color).map(darken).join(', ')})`;
 }

@@ -23,7 +23,7 @@ const HAIRSTYLES = {
   },
 };
 
-const MOUTHS = { smile: 'M1.2 6.2q2.5 2.2 5 0', calm: 'M1.8 6.8q1.9 .8 3.8 0' };
+const MOUTHS = { smile: 'M1.2 6.2q2.5 2.2 5 0', calm: 'M1.5 6.6q2 1.3 4 0' };
 
 export function HairBehind({ who }) {
   const { behind } = HAIRSTYLES[who.hairstyle];
@@ -37,10 +37,7 @@ export function Head({ who, mouth = 'calm', eyesClosed = false }) {
       {around && <Path d={around} fill={who.hair} />}
       <Path d="M-9.5-2C-9.5-15.5 10.5-15.5 10.5-1C10.5 7 7 11.5 2 11.5C-4 11.5-9.5 6-9.5-2z" fill={who.skin} />
       {who.beard ? (
-        <>
-          <Path d="M-7.5 0C-5 5-1 5 3.5 4C7 4 9 5 10.4 2C11 10 8 14.5 2.5 14.5C-4 14.5-8 8-7.5 0z" fill={who.hair} />
-          <Stroke d="M1.8 7.1h3.8" color={who.skin} width={3.4} />
-        </>
+        <Path d="M-7.5 0C-5 5-1 5 3.5 4C7 4 9 5 10.4 2C11 10 8 14.5 2.5 14.5C-4 14.5-8 8-7.5 0z" fill={who.hair} />
       ) : (
         <Circle cx={-2.4} cy={4} r={2.2} fill={paint.pink} opacity={0.35} />
       )}
@@ -49,12 +46,12 @@ export function Head({ who, mouth = 'calm', eyesClosed = false }) {
       {eyesClosed ? (
         <Stroke d="M-1.4-.2q1.6 1.5 3.2 0M5.7-.2q1.4 1.5 2.8 0" color={hairs.black} width={0.9} />
       ) : (
-        <Path d={discs([0.3, 0, 1.1], [7, 0, 1.1])} fill={hairs.black} />
+        <Path d={discs([0.3, 0, 1], [7.25, 0, 1])} fill={hairs.black} />
       )}
       <Stroke d="M4.3 1.4l1 2h-1.3" color={shade(who.skin, 0.3)} width={0.8} />
-      <Stroke d={MOUTHS[mouth]} color={hairs.black} width={0.9} />
+      <Stroke d={MOUTHS[mouth]} color={hairs.black} width={0.8} />
       {who.glasses && (
-        <Stroke d={`${discs([0, 0, 3.2], [7.6, 0, 3.2])}M-3.2-.5l-4-.7`} color={paint.midnight} width={0.8} />
+        <Stroke d={`${discs([0, 0, 3.25], [7.5, 0, 3.25])}M3.3-.5h.9M-3.2-.5l-4-.7`} color={paint.slate} width={0.6} />
       )}
     </>
   );

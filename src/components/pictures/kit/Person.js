@@ -2,22 +2,22 @@ import { Ellipse, Path } from 'react-native-svg';
 import { paint, shade } from '../palette.js';
 import { HairBehind, Head } from './Head.js';
 import { GESTURES, POSES } from './poses.js';
-import { At, Limb, Stroke } from './shapes.js';
+import { At, Box, Limb, Stroke } from './shapes.js';
 
 // Half-widths of the body, the thigh and the upper arm.
 const BUILDS = {
   slim: { body: 11, thigh: 7.2, arm: 4.4, belly: 0 },
   medium: { body: 13, thigh: 8, arm: 5, belly: 1 },
-  broad: { body: 16, thigh: 9.5, arm: 5.8, belly: 5 },
+  broad: { body: 16, thigh: 9.5, arm: 5.8, belly: 3 },
 };
 
 const joint = (x, y, radius) => [x, y, radius];
 
-function Leg({ x, bend: [kneeX, kneeY, ankleX, ankleY, tilt], width, color, shoes = paint.ink }) {
+function Leg({ x, bend: [kneeX, kneeY, ankleX, ankleY, tilt], width, color }) {
   return (
     <At x={x}>
       <At x={ankleX} y={ankleY} turn={tilt}>
-        <Path d="M-4-1H3C6 1.5 12 1.5 12 5Q12 6 11 6H-3.5Q-5 6-4-1z" fill={shoes} />
+        <Path d="M-4-1H3C6 1.5 12 1.5 12 5Q12 6 11 6H-3.5Q-5 6-4-1z" fill={paint.ink} />
       </At>
       <Limb
         joints={[joint(0, 0, width), joint(kneeX, kneeY, width * 0.75), joint(ankleX, ankleY - 2, 3.9)]}
@@ -51,6 +51,7 @@ function Torso({ who, seated }) {
       <Path d={`${back}${front}Q0 ${hem + 3} ${-body - 0.5} ${seated ? 0 : 4}z`} fill={who.top} />
       {who.pregnant && <Ellipse cx={9} cy={-10} rx={14} ry={14.5} fill={who.top} />}
       <Stroke d="M.5-50v6.5" color={shade(who.skin, 0.12)} width={7.5} />
+      {who.collar && <Path d="M-4-46L1-40L-3-36.5L-7-43.5zM5-46L1-40L5-36.5L7.5-43.5z" fill={paint.white} />}
     </>
   );
 }
@@ -76,7 +77,7 @@ export function Person({
   return (
     <At {...place}>
       <At y={-legs.hipHeight}>
-        <Leg x={body - thigh} bend={legs.far} width={thigh} color={shade(who.trousers, 0.25)} shoes={who.shoes} />
+        <Leg x={body - thigh} bend={legs.far} width={thigh} color={shade(who.trousers)} />
         <At turn={lean}>
           <At {...head}>
             <HairBehind who={who} />
@@ -85,8 +86,8 @@ export function Person({
             {inFar}
           </Arm>
         </At>
-        <Ellipse rx={body} ry={thigh} fill={who.trousers} />
-        <Leg x={thigh - body} bend={legs.near} width={thigh} color={who.trousers} shoes={who.shoes} />
+        <Box x={-body} y={-thigh} w={2 * body} h={2 * thigh} r={thigh} fill={who.trousers} />
+        <Leg x={thigh - body} bend={legs.near} width={thigh} color={who.trousers} />
         <At turn={lean}>
           <Torso who={who} seated={legs.seated} />
           <At {...head}>

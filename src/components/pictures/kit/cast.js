@@ -26,6 +26,7 @@ export const cast = {
     top: paint.plum,
     trousers: paint.slate,
     glasses: true,
+    collar: true,
   },
   dev: {
     skin: skins.tan,
@@ -33,7 +34,8 @@ export const cast = {
     hairstyle: 'short',
     build: 'broad',
     top: paint.indigo,
-    trousers: paint.midnight,
+    trousers: paint.mauve,
+    collar: true,
   },
   elias: {
     skin: skins.brown,
@@ -102,5 +104,6 @@ export const cast = {
     top: paint.violet,
     trousers: paint.slate,
     glasses: true,
+    collar: true,
   },
 };

@@ -15,9 +15,9 @@ export const Room = ({ wall = paint.lilac, floor = paint.haze, rug }) => (
 
 const VIEWS = {
   day: {
-    sky: paint.cream,
+    sky: paint.sky,
     land: paint.mint,
-    weather: <Sun x={13} y={22} size={0.5} color={paint.honey} halo={paint.glow} />,
+    weather: <Sun x={12} y={23} size={0.4} color={paint.honey} halo={paint.cream} />,
   },
   rain: { sky: paint.lavender, land: paint.iris, weather: <Rain x={-28} y={2} w={58} h={50} count={20} /> },
   night: {
@@ -26,7 +26,7 @@ const VIEWS = {
     weather: (
       <>
         <Stars x={-28} y={4} w={56} h={46} count={9} />
-        <Moon x={16} y={18} size={0.75} />
+        <Moon x={13} y={20} size={0.75} />
       </>
     ),
   },
@@ -79,10 +79,10 @@ export const Pendant = ({ color = paint.plum, ...place }) => (
   </At>
 );
 
-export const Lamp = ({ height = 100, ...place }) => (
+export const Lamp = ({ height = 100, halo: [outer, inner], ...place }) => (
   <At {...place}>
-    <Circle cy={-height - 8} r={46} fill={paint.glow} opacity={0.16} />
-    <Circle cy={-height - 8} r={30} fill={paint.glow} opacity={0.24} />
+    <Circle cy={-height - 8} r={46} fill={outer} opacity={0.5} />
+    <Circle cy={-height - 8} r={30} fill={inner} opacity={0.7} />
     <Stroke d={`M-9 -1H9M0 -1V${-height}`} color={paint.midnight} width={2.5} />
     <Path d={`M-16 ${-height}l7-22h18l7 22z`} fill={paint.glow} />
   </At>
@@ -94,6 +94,13 @@ export const Pot = ({ color = paint.pink, children, ...place }) => (
     <Path d="M-10-16H10L8-2Q7.5 0 5 0H-5Q-7.5 0-8-2z" fill={color} />
     <Box x={-11.5} y={-19} w={23} h={5} r={1.5} fill={shade(color)} />
   </At>
+);
+
+export const SpikyPlant = (props) => (
+  <Pot {...props}>
+    <Path d="M-7 0Q-17-14-17-32Q-5-20 0 0zM7 0Q18-16 16-36Q5-22 0 0z" fill={paint.leaf} />
+    <Path d="M-5 0Q-12-24-5-46Q2-26 1 0zM0 0Q-1-22 7-41Q11-20 6 0z" fill={paint.pine} />
+  </Pot>
 );
 
 export const Plant = (props) => (

@@ -25,9 +25,9 @@ export const Teapot = ({ color = paint.indigo, ...place }) => (
 );
 
 export const Phone = (place) => (
-  <At turn={-22} {...place}>
-    <Box x={-3} y={-13} w={7} h={16} r={2} fill={paint.indigo} />
-    <Circle cx={-0.5} cy={-10.5} r={0.9} fill={paint.white} />
+  <At turn={-8} {...place}>
+    <Box x={-3} y={-13} w={7} h={16} r={2} fill={paint.white} />
+    <Circle cx={-0.5} cy={-10.5} r={0.9} fill={paint.slate} />
   </At>
 );
 
@@ -92,8 +92,8 @@ export const Shopping = (place) => (
 
 export const Headset = () => (
   <>
-    <Stroke d="M-8 0Q-9-13 0-15.5M-7 4Q-5 9 0 9" color={paint.mist} width={1.6} />
-    <Box x={-11.5} y={-3.5} w={7} h={10} r={3.5} fill={paint.mist} />
-    <Circle cy={9} r={1.5} fill={paint.midnight} />
+    <Stroke d="M-8 0Q-8-11 0-13.5M-7 4Q-6 8-2 8.5" color={paint.midnight} width={1.6} />
+    <Box x={-11.5} y={-3.5} w={7} h={10} r={3.5} fill={paint.midnight} />
+    <Circle cx={-1.5} cy={8.5} r={1.5} fill={paint.midnight} />
   </>
 );

@@ -2,11 +2,11 @@ import { Circle, Path } from 'react-native-svg';
 import {
   At,
   Backdrop,
-  Bench,
   Birds,
   Bowl,
   Box,
   cast,
+  Chair,
   Cloud,
   discs,
   Flowers,
@@ -16,6 +16,7 @@ import {
   House,
   Jar,
   Loaf,
+  Pendant,
   Person,
   Plant,
   Poplar,
@@ -64,15 +65,16 @@ const Exercise = () => (
 const Nutrition = () => (
   <>
     <Backdrop color={paint.blush} />
-    <Window x={160} y={16} size={1.3} curtains={paint.lavender} />
-    <Shelf x={44} y={60} w={56}>
+    <Window x={48} y={28} size={1.1} />
+    <Pendant x={160} y={32} />
+    <Shelf x={272} y={48} w={56}>
       <Jar x={-12} size={1.2} />
       <Jar x={10} color={paint.pink} />
     </Shelf>
     <Box y={140} w={320} h={60} fill={paint.wood} />
     <Path d="M92 140H228L248 200H72z" fill={paint.white} />
     <Stroke d="M101 141L85 200M219 141L235 200" color={paint.petal} width={3} />
-    <Plant x={280} y={154} size={1.3} color={paint.violet} />
+    <Plant x={284} y={156} size={1.2} color={paint.violet} />
     <Shadow x={160} y={175} w={84} />
     <Bowl x={160} y={175} size={3.5}>
       <Sprig x={-7} y={2} turn={-26} size={0.38} />
@@ -92,8 +94,8 @@ const Nutrition = () => (
 const Mental = () => (
   <>
     <Backdrop color={paint.haze} />
-    <Circle cx={160} cy={100} r={76} fill={paint.lilac} />
-    <Circle cx={160} cy={100} r={56} fill={paint.cream} />
+    <Circle cx={160} cy={108} r={94} fill={paint.lilac} />
+    <Circle cx={160} cy={108} r={72} fill={paint.cream} />
     <Cloud x={50} y={54} />
     <Birds x={256} y={46} />
     <Hill y={146} color={paint.lavender} />
@@ -102,15 +104,26 @@ const Mental = () => (
     <Sprig x={44} y={190} turn={-24} color={paint.leaf} />
     <Sprig x={266} y={188} size={1.3} turn={16} />
     <Shadow x={164} y={180} w={120} />
-    <Person who={cast.gwen} x={136} y={179} size={1.55} pose="ground" near="knee" nod={-6} eyesClosed />
-    <Flowers x={242} y={192} color={paint.plum} />
+    <Person
+      who={cast.gwen}
+      x={136}
+      y={179}
+      size={1.55}
+      pose="ground"
+      near="knee"
+      far="rest"
+      mouth="smile"
+      nod={-6}
+      eyesClosed
+    />
+    <Flowers x={294} y={194} color={paint.plum} />
   </>
 );
 
 const Sleep = () => (
   <>
     <Room wall={paint.indigo} floor={paint.midnight} />
-    <Window x={184} y={18} size={1.1} view="night" frame={paint.lavender} curtains={paint.violet} />
+    <Window x={184} y={18} size={1.1} view="night" frame={paint.lavender} curtains={paint.iris} />
     <Table x={32} y={182} w={40} height={44}>
       <Plant size={0.6} />
     </Table>
@@ -126,7 +139,7 @@ const Sleep = () => (
     <Path d="M112 166C108 136 120 112 142 112Q148 112 153 113C134 122 130 146 133 166z" fill={paint.blush} />
     <Stroke d="M164 138q18 8 38 2M206 152q16 3 30-2" color={shade(paint.pink)} />
     <Stroke d="M65 100V182M262 134V182M66 167H262" color={paint.wood} width={8} />
-    <SleepingCat x={218} y={123} color={paint.glow} flip />
+    <SleepingCat x={218} y={123} flip />
   </>
 );
 
@@ -147,7 +160,7 @@ const General = () => (
       fill={paint.white}
     />
     <Tree x={84} y={156} size={0.8} color={paint.petal} />
-    <Flowers x={238} y={192} color={paint.white} />
+    <Flowers x={244} y={156} size={0.7} color={paint.white} />
   </>
 );
 
@@ -155,19 +168,20 @@ const General = () => (
 const Support = () => (
   <>
     <Backdrop />
-    <Sun x={160} y={116} size={3} color={paint.glow} halo={paint.cream} />
-    <Cloud x={52} y={78} size={0.8} />
-    <Birds x={252} y={72} />
-    <Hill y={122} color={paint.haze} />
-    <Poplar x={272} y={142} color={paint.iris} />
-    <Poplar x={292} y={142} size={0.75} color={paint.iris} />
-    <Hill y={140} ridge="gentle" color={paint.mint} />
-    <Flowers x={40} y={154} />
-    <Shadow x={160} y={187} w={180} />
-    <At x={160} y={188} size={1.25}>
-      <Bench w={130} />
-      <Person who={cast.ben} x={-20} pose="sit" near="lap" far="comfort" lean={3} nod={6} />
-      <Person who={cast.hana} x={14} pose="sit" near="lap" lean={-5} nod={-12} eyesClosed />
+    <Sun x={160} y={128} size={3.1} color={paint.glow} halo={paint.cream} />
+    <Cloud x={46} y={80} size={0.8} />
+    <Birds x={256} y={74} />
+    <Hill y={130} color={paint.haze} />
+    <Poplar x={276} y={146} color={paint.iris} />
+    <Poplar x={296} y={146} size={0.75} color={paint.iris} />
+    <Hill y={142} ridge="gentle" color={paint.mint} />
+    <Flowers x={40} y={152} />
+    <At x={160} y={185} size={1.12}>
+      <Chair x={-42} />
+      <Chair x={42} flip />
+      <Person who={cast.hana} x={-42} pose="sit" near="table" lean={5} nod={8} eyesClosed />
+      <Person who={cast.ada} x={42} pose="sit" near="table" lean={7} nod={2} flip />
+      <Table w={58} height={44} />
     </At>
   </>
 );

@@ -1,4 +1,4 @@
-import { Path } from 'react-native-svg';
+import { Circle, Path } from 'react-native-svg';
 import {
   At,
   Backdrop,
@@ -25,6 +25,7 @@ import {
   Room,
   Shadow,
   Shelf,
+  SpikyPlant,
   Stroke,
   Sun,
   Table,
@@ -44,12 +45,12 @@ const ParkBench = () => (
     <Poplar x={282} y={146} color={paint.iris} />
     <Poplar x={302} y={144} size={0.75} color={paint.iris} />
     <Hill y={142} ridge="gentle" color={paint.mint} />
-    <Tree x={66} y={172} size={1.65} />
+    <Tree x={58} y={170} size={1.58} />
     <Shadow x={172} y={183} w={170} />
     <At x={176} y={184} size={1.12}>
-      <Bench w={146} />
-      <Person who={cast.ada} x={-46} pose="sit" near="lap" far="offer" />
-      <Person who={cast.leon} x={48} pose="sit" near="lap" nod={5} flip />
+      <Bench w={156} />
+      <Person who={cast.ada} x={-52} pose="sit" near="lap" far="offer" />
+      <Person who={cast.leon} x={53} pose="sit" near="lap" nod={5} flip />
     </At>
     <Flowers x={26} y={190} />
     <Grass x={50} y={188} />
@@ -67,7 +68,7 @@ const KitchenTable = () => (
       <Jar x={16} color={paint.leaf} />
     </Shelf>
     <Painting x={282} y={42} size={0.8} />
-    <Plant x={294} y={174} color={paint.violet} />
+    <SpikyPlant x={292} y={174} color={paint.violet} />
     <At x={160} y={186} size={1.2}>
       <Chair x={-58} />
       <Chair x={58} flip />
@@ -89,7 +90,7 @@ const DogWalk = () => (
     <Cloud x={56} y={44} color={paint.petal} />
     <Birds x={172} y={40} />
     <Hill y={108} color={paint.haze} />
-    <House x={276} y={124} size={0.6} />
+    <House x={274} y={128} size={0.6} />
     <Hill y={128} ridge="gentle" color={paint.mint} />
     <Tree x={42} y={146} size={0.8} />
     <Path
@@ -107,21 +108,21 @@ const DogWalk = () => (
   </>
 );
 
-const Balcony = () => (
+const Garden = () => (
   <>
     <Backdrop />
-    <Sun x={264} y={48} />
-    <Cloud x={196} y={42} size={0.8} />
-    <House x={96} y={178} size={1.7} wall={paint.haze} roof={paint.lavender} panes={paint.lilac} />
-    <House x={196} y={178} size={2} wall={paint.petal} roof={paint.rose} panes={paint.blush} />
-    <House x={286} y={178} size={1.6} wall={paint.haze} roof={paint.lavender} panes={paint.lilac} />
-    <Railing x={56} y={178} posts={20} gap={14} height={52} width={2} />
-    <Stroke d="M50 125H320" color={paint.white} width={4} />
-    <Box w={54} h={180} fill={paint.rose} />
-    <Box x={-4} y={30} w={42} h={148} fill={paint.cream} />
-    <Stroke d="M0 30H38V178M0 80H38M0 130H38" color={paint.white} width={4} />
-    <Path d="M0 0H54L84 22q-7 9-14 0q-7 9-14 0q-7 9-14 0q-7 9-14 0q-7 9-14 0q-7 9-14 0z" fill={paint.plum} />
-    <Box y={176} w={320} h={24} fill={paint.iris} />
+    <Sun x={258} y={50} />
+    <Cloud x={192} y={42} size={0.8} />
+    <Hill y={118} color={paint.haze} />
+    <Bush x={296} y={156} size={1.7} color={paint.lavender} />
+    <Railing x={88} y={158} posts={20} height={28} />
+    <Hill y={154} ridge="gentle" color={paint.mint} />
+    <Path d="M4 166V88L44 62L84 88V166z" fill={paint.rose} />
+    <Stroke d="M-2 91L44 61L90 91" color={paint.plum} width={6} />
+    <Box x={27} y={98} w={34} h={68} r={2} fill={paint.mauve} />
+    <Path d="M33 105h10v16H33zM45 105h10v16H45z" fill={paint.cream} />
+    <Circle cx={55} cy={136} r={2} fill={paint.honey} />
+    <Shadow x={130} y={189} w={60} />
     <Person
       who={cast.dev}
       x={126}
@@ -132,13 +133,14 @@ const Balcony = () => (
       nod={9}
       mouth="smile"
     />
-    <Stroke d="M212 116l3 5M208 121l2 6M217 126l2 6M212 132l1 5" color={paint.indigo} width={1.3} />
-    <Pot x={218} y={189} size={1.2} color={paint.cream}>
-      <Flowers color={paint.plum} />
+    <Stroke d="M211 117l3 4M207 121l2 5M217 126l2 5M212 130l1 5M222 134l1 4" color={paint.indigo} width={1.3} />
+    <Pot x={218} y={191} size={1.15} color={paint.violet}>
+      <Flowers />
     </Pot>
-    <Plant x={272} y={190} size={1.4} />
-    <Plant x={72} y={188} size={0.7} color={paint.honey} />
+    <Plant x={268} y={191} size={1.3} />
+    <SpikyPlant x={80} y={182} size={0.65} color={paint.honey} />
+    <Grass x={24} y={188} />
   </>
 );
 
-export const good = { parkBench: ParkBench, kitchenTable: KitchenTable, dogWalk: DogWalk, balcony: Balcony };
+export const good = { parkBench: ParkBench, kitchenTable: KitchenTable, dogWalk: DogWalk, garden: Garden };

@@ -25,6 +25,7 @@ import {
   Shadow,
   Shelf,
   SleepingCat,
+  SpikyPlant,
   Stroke,
   Sun,
   Table,
@@ -99,18 +100,19 @@ const Doorstep = () => (
 const Notebook = () => (
   <>
     <Room />
-    <Window x={232} y={20} size={0.95} curtains={paint.rose} />
+    <Window x={226} y={16} size={0.9} curtains={paint.rose} />
     <Shelf x={50} y={52}>
       <Books x={-12} />
       <Plant x={19} size={0.45} />
     </Shelf>
-    <Plant x={32} y={176} size={1.1} color={paint.white} />
+    <SpikyPlant x={36} y={176} size={1.2} color={paint.pink} />
     <Shadow x={170} y={186} w={190} />
     <At x={124} y={186} size={1.22}>
       <Table x={68} w={104} height={54}>
         <Path d="M-46 0L-42-6Q-33-8-26-4Q-19-8-10-6L-5 0z" fill={paint.white} />
         <Stroke d="M-46 0H-5" color={paint.plum} width={1.5} />
         <Mug x={14} color={paint.pink} flip />
+        <Books x={36} size={0.7} />
       </Table>
       <Wheelchair>
         <Person
@@ -131,7 +133,7 @@ const EveningBook = () => (
   <>
     <Room wall={paint.violet} floor={paint.midnight} rug={paint.indigo} />
     <Window x={248} y={28} view="night" frame={paint.haze} curtains={paint.iris} />
-    <Lamp x={74} y={180} height={116} />
+    <Lamp x={74} y={180} height={116} halo={[paint.iris, paint.lavender]} />
     <At x={144} y={185} size={1.25}>
       <Armchair color={paint.leaf} />
       <Person
@@ -164,11 +166,11 @@ const HealthCentre = () => (
     <Circle cx={210} cy={69} r={12} fill={paint.pine} />
     <Stroke d="M210 63v12M204 69h12" color={paint.white} width={4} />
     <Path d="M260 88h20v18h-20zM283 88h20v18h-20zM260 109h20v18h-20zM283 109h20v18h-20z" fill={paint.haze} />
-    <Plant x={162} y={167} size={0.7} />
+    <SpikyPlant x={162} y={167} size={0.7} />
     <Bush x={288} y={170} size={1.1} color={paint.leaf} />
     <Flowers x={266} y={190} />
     <Shadow x={106} y={188} w={66} />
-    <Person who={cast.farah} x={106} y={188} size={0.95} pose="walk" near="back" far="forward" lean={2} />
+    <Person who={cast.kira} x={106} y={188} size={0.95} pose="walk" near="back" far="forward" lean={2} />
   </>
 );
 

@@ -11,28 +11,26 @@ import {
   Cloud,
   discs,
   Flowers,
-  Grass,
-  Hill,
   House,
   Jar,
   Loaf,
+  Mug,
   Painting,
   Person,
-  Plant,
-  Railing,
+  Pot,
   Rain,
   Room,
   Shadow,
   Shelf,
+  SpikyPlant,
   Stars,
   Steam,
   Stroke,
-  Sun,
   Table,
   Teapot,
   Window,
 } from '../kit/index.js';
-import { paint, shade } from '../palette.js';
+import { paint } from '../palette.js';
 
 const ConsultingRoom = () => (
   <>
@@ -43,10 +41,12 @@ const ConsultingRoom = () => (
       <Books />
     </Shelf>
     <Table x={160} y={172} w={38} height={32}>
-      <Plant size={0.55} />
+      <Pot size={0.6}>
+        <Flowers color={paint.honey} />
+      </Pot>
     </Table>
     <At x={76} y={185} size={1.2}>
-      <Armchair color={paint.rose} />
+      <Armchair color={paint.leaf} />
       <Person who={cast.dev} pose="sit" near="lap" far="offer" lean={3} />
     </At>
     <At x={244} y={185} size={1.2} flip>
@@ -75,26 +75,23 @@ const Umbrella = () => (
   </>
 );
 
-const WashingLine = () => (
+const Curtains = () => (
   <>
-    <Backdrop />
-    <Cloud x={74} y={34} size={0.8} />
-    <Sun x={252} y={30} size={0.8} />
-    <Hill y={122} color={paint.haze} flip />
-    <Bush x={40} y={156} size={1.8} color={paint.leaf} />
-    <Railing x={4} y={158} posts={27} height={28} />
-    <Hill y={154} ridge="gentle" color={paint.mint} />
-    <Stroke d="M26 50Q160 82 294 50" color={paint.slate} width={1.1} />
-    <Stroke d="M26 44V178M294 44V178" color={paint.mauve} width={4} />
-    <Path d="M168 65L222 62Q222 94 230 120Q204 128 175 124Q168 96 168 65z" fill={paint.pink} />
-    <Stroke d="M173 108Q200 112 225 105M174 114Q202 118 227 111" color={paint.blush} />
-    <Stroke d="M174 61v8M216 58v8" color={paint.indigo} width={2.5} />
-    <Shadow x={134} y={187} w={54} />
-    <Person who={cast.ada} x={130} y={187} size={1.02} far="reach" nod={-6} />
-    <Path d="M200 166H246L241 187H205z" fill={paint.wood} />
-    <Stroke d="M199 166H247M207 174H239M209 180H237" color={shade(paint.wood)} width={2.5} />
-    <Flowers x={62} y={192} color={paint.violet} />
-    <Grass x={272} y={190} />
+    <Room wall={paint.blush} floor={paint.petal} />
+    <Path d="M160 168H250L214 200H70z" fill={paint.cream} />
+    <Window x={206} y={26} size={1.45} />
+    <Path d="M146 18H196Q190 52 166 68Q174 110 170 148H146z" fill={paint.violet} />
+    <Path d="M242 18H268V148H246Q240 80 242 18z" fill={paint.violet} />
+    <Stroke d="M180 22Q176 48 161 66M162 22L155 64M157 78V142M255 22V142" color={paint.iris} width={1.4} />
+    <Stroke d="M140 18H274" color={paint.slate} width={3} />
+    <Painting x={48} y={56} />
+    <Table x={48} y={176} w={52} height={46}>
+      <Books x={-8} />
+      <Mug x={17} color={paint.plum} flip />
+    </Table>
+    <Shadow x={130} y={187} w={54} />
+    <Person who={cast.farah} x={126} y={187} size={1.05} far="reach" nod={-4} />
+    <SpikyPlant x={294} y={178} color={paint.honey} />
   </>
 );
 
@@ -128,7 +125,7 @@ const Soup = () => (
     <Steam x={190} y={92} size={2.2} />
     <Bowl x={238} y={117} color={paint.white} />
     <Loaf x={284} y={117} size={1.2} />
-    <Plant x={40} y={178} size={0.85} />
+    <SpikyPlant x={40} y={178} size={0.85} />
   </>
 );
 
@@ -140,7 +137,8 @@ const Lighthouse = () => (
     <Stars h={80} />
     <Cloud x={52} y={115} size={1.3} color={paint.rose} />
     <Cloud x={290} y={93} size={1.2} color={paint.iris} />
-    <Path d="M222 44L0 20V88L222 52z" fill={paint.glow} opacity={0.4} />
+    <Path d="M222 44L0 16V88L222 52z" fill={paint.haze} opacity={0.4} />
+    <Path d="M222 46L0 34V70L222 50z" fill={paint.cream} opacity={0.75} />
     <Box y={134} w={320} h={66} fill={paint.indigo} />
     <Path d="M204 140L212 60H232L240 140z" fill={paint.white} />
     <Path d="M210.4 76H233.6L235.2 92H208.8zM207.2 108H236.8L238.4 124H205.6z" fill={paint.pink} />
@@ -160,7 +158,7 @@ const Lighthouse = () => (
 export const moderate = {
   consultingRoom: ConsultingRoom,
   umbrella: Umbrella,
-  washingLine: WashingLine,
+  curtains: Curtains,
   soup: Soup,
   lighthouse: Lighthouse,
 };
