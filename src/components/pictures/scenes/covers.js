@@ -181,7 +181,7 @@ const Support = () => (
       <Chair x={42} flip />
       <Person who={cast.hana} x={-42} pose="sit" near="table" lean={5} nod={8} eyesClosed />
       <Person who={cast.ada} x={42} pose="sit" near="table" lean={7} nod={2} flip />
-      <Table w={58} height={44} />
+      <Table w={58} height={46} />
     </At>
   </>
 );
