@@ -11,6 +11,8 @@ import { Exercise } from './pages/Exercise/index.js';
 import { ExerciseDetail } from './pages/ExerciseDetail/index.js';
 import { FirstSync } from './pages/FirstSync/index.js';
 import { ForgotPassword } from './pages/ForgotPassword/index.js';
+import { HealthData } from './pages/HealthData/index.js';
+import { HealthEntry } from './pages/HealthEntry/index.js';
 import { History } from './pages/History/index.js';
 import { HistoryDetail } from './pages/HistoryDetail/index.js';
 import { Home } from './pages/Home/index.js';
@@ -46,6 +48,8 @@ const PAGES = {
     History,
     HistoryDetail,
     Profile,
+    HealthData,
+    HealthEntry,
   },
 };
 

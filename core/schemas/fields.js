@@ -1,5 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
+import { calendarDateOf } from '../dates.js';
 import { MEASURES, rangeMessage } from '../units.js';
 
 // A schema that depends on the date is a function of a clock: `{ now: () => Date }`.
@@ -25,12 +26,22 @@ export function measureField(measure) {
   return whole ? inRange.int('Enter a whole number.') : inRange;
 }
 
+const TOO_EARLY = 'Enter a date from 1900 on.';
+const TOO_LATE = 'The date can’t be in the future.';
+
+/** A calendar date from 1900 to the local today. */
+export const pastDateField = (clock) =>
+  z.iso
+    .date({ abort: true, error: 'Enter a real date, with a four-digit year.' })
+    .refine((date) => date >= '1900', TOO_EARLY)
+    .refine((date) => date <= calendarDateOf(clock.now()), TOO_LATE);
+
 /** An instant from 1900 to a day ahead, which allows for a fast clock. Comes out in UTC. */
 export const instantField = (clock) =>
   z.iso
     .datetime({ offset: true, abort: true, error: 'Enter a valid date and time.' })
-    .refine((text) => Date.parse(text) >= Date.UTC(1900, 0), 'Enter a date from 1900 on.')
-    .refine((text) => Date.parse(text) - clock.now() <= millisecondsInDay, 'The date can’t be in the future.')
+    .refine((text) => Date.parse(text) >= Date.UTC(1900, 0), TOO_EARLY)
+    .refine((text) => Date.parse(text) - clock.now() <= millisecondsInDay, TOO_LATE)
     .overwrite((text) => new Date(text).toISOString());
 
 /** When a reading was taken. One from a fast clock becomes now, so that it can't hide later ones. */

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { checkFields, idField, measureField, readingTimeField } from './fields.js';
+import { calendarDateOf, readingTimeFor } from '../dates.js';
+import { checkFields, idField, measureField, pastDateField, readingTimeField } from './fields.js';
 
 export const SUGAR_TYPES = ['fasting', 'random'];
 
@@ -13,7 +14,16 @@ export const METRIC_MEASURES = {
   waistCm: 'waist',
 };
 
+const CHOOSE_SUGAR_TYPE = 'Choose fasting or random.';
+
 const optional = (field) => field.nullable().default(null);
+
+const VALUES = {
+  ...Object.fromEntries(
+    Object.entries(METRIC_MEASURES).map(([field, measure]) => [field, optional(measureField(measure))]),
+  ),
+  bloodSugarType: optional(z.enum(SUGAR_TYPES, CHOOSE_SUGAR_TYPE)),
+};
 
 function mismatches(entry) {
   const { systolic, diastolic, bloodSugarMgDl, bloodSugarType } = entry;
@@ -24,18 +34,25 @@ function mismatches(entry) {
   if (systolic === null && diastolic !== null) fields.systolic = 'Enter the upper number too.';
   else if (diastolic === null && systolic !== null) fields.diastolic = 'Enter the lower number too.';
   else if (systolic !== null && diastolic >= systolic) fields.diastolic = 'Diastolic must be below systolic.';
-  if (bloodSugarMgDl !== null && bloodSugarType === null) fields.bloodSugarType = 'Choose fasting or random.';
+  if (bloodSugarMgDl !== null && bloodSugarType === null) fields.bloodSugarType = CHOOSE_SUGAR_TYPE;
   return fields;
 }
 
-export const metricSchema = (clock) =>
-  z
-    .object({
-      id: idField,
-      recordedAt: readingTimeField(clock),
-      ...Object.fromEntries(
-        Object.entries(METRIC_MEASURES).map(([field, measure]) => [field, optional(measureField(measure))]),
-      ),
-      bloodSugarType: optional(z.enum(SUGAR_TYPES, 'Choose fasting or random.')),
-    })
-    .superRefine(checkFields(mismatches));
+const withValues = (fields) => z.object({ ...fields, ...VALUES }).superRefine(checkFields(mismatches));
+
+export const metricSchema = (clock) => withValues({ id: idField, recordedAt: readingTimeField(clock) });
+
+/** The form for a new entry, or for `entry`. It asks for a local date, and gives the instant. */
+export function metricForm(clock, entry) {
+  return {
+    defaultValues: {
+      date: calendarDateOf(entry?.recordedAt ?? clock.now()),
+      ...Object.fromEntries(Object.keys(VALUES).map((field) => [field, entry?.[field] ?? null])),
+    },
+    schema: withValues({ date: pastDateField(clock) }).transform(({ date, ...values }) => ({
+      ...values,
+      recordedAt: readingTimeFor(date, clock.now(), entry?.recordedAt),
+      bloodSugarType: values.bloodSugarMgDl && values.bloodSugarType,
+    })),
+  };
+}

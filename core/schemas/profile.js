@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { ageOn } from '../dates.js';
 import { LIMITS } from '../limits.js';
 import { SUGAR_UNITS, UNIT_SYSTEMS } from '../units.js';
-import { measureField, textField } from './fields.js';
+import { measureField, pastDateField, textField } from './fields.js';
 
 export const SEXES = ['female', 'male'];
 export const ACTIVITY_LEVELS = ['sedentary', 'light', 'moderate', 'active', 'very_active'];
@@ -19,11 +19,7 @@ export const CONDITIONS = [
 const ADULT_AGE = 18;
 
 const birthDateField = (clock) =>
-  z.iso
-    .date({ abort: true, error: 'Enter a real date, with a four-digit year.' })
-    .refine((date) => date >= '1900', 'Enter a date from 1900 on.')
-    .refine((date) => ageOn(date, clock.now()) >= 0, 'The birth date can’t be in the future.')
-    .refine((date) => ageOn(date, clock.now()) >= ADULT_AGE, `You must be ${ADULT_AGE} or over.`);
+  pastDateField(clock).refine((date) => ageOn(date, clock.now()) >= ADULT_AGE, `You must be ${ADULT_AGE} or over.`);
 
 /** The fields of a profile that its owner may edit. */
 export const profileSchema = (clock) =>

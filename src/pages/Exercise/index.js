@@ -28,7 +28,7 @@ export function Exercise({ navigation }) {
           title={first.title}
           message={first.key}
           action={{
-            label: others.length > 0 ? `All ${others.length + 1} of your cautions` : 'More on this caution',
+            label: others.length > 0 ? `See your ${others.length + 1} cautions` : 'More on this caution',
             onPress: () => navigation.navigate('Cautions'),
           }}
         />

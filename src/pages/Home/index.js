@@ -1,7 +1,7 @@
 import { adviseExercise } from '@wendwell/core';
 import { ReadinessAlerts } from '../../components/exercise/ReadinessAlerts/index.js';
 import { WeekCard } from '../../components/exercise/WeekCard/index.js';
-import { Button, Columns, Page } from '../../components/index.js';
+import { Button, Columns, Page, Row } from '../../components/index.js';
 import { useRule } from '../../stores/records.js';
 import { BmiCard } from './BmiCard.js';
 import { Greeting } from './Greeting.js';
@@ -21,6 +21,12 @@ export function Home({ navigation }) {
       <BmiCard />
       <WeekCard advice={advice} tellsReadiness />
       <LastActivity />
+      <Row
+        icon="clipboard-pulse-outline"
+        title="Health data"
+        caption="Weight, blood pressure and blood sugar"
+        onPress={() => navigation.navigate('HealthData')}
+      />
     </Page>
   );
 }
