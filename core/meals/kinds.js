@@ -6,6 +6,7 @@ const WHEAT = ['gluten', 'wheat'];
  * - `allergens`: what it holds, or as sold usually holds.
  * - `isAnimal`: fish, meat, or usually made with them, so not for vegetarians.
  * - `pregnancy`: 'avoid' is never offered then, and 'limit' on two days of the week.
+ * - `isHardToFind`: many shops lack it, so it is offered mainly where nothing else fits.
  * - `staple`: what it would be dull to meet in two meals of one day.
  */
 export const KINDS = {
@@ -22,9 +23,7 @@ export const KINDS = {
   bread: { allergens: [...WHEAT, 'soya'], staple: 'bread' },
   flatbread: { allergens: WHEAT, staple: 'bread' },
 
-  lentils: { staple: 'lentils' },
-  chickpeas: { staple: 'chickpeas' },
-  beans: { staple: 'beans' },
+  pulse: { staple: 'pulses' },
   edamame: { allergens: ['soya'], staple: 'edamame' },
   tofu: { allergens: ['soya'], staple: 'tofu' },
   tempeh: { allergens: ['soya'], staple: 'tempeh' },
@@ -32,7 +31,8 @@ export const KINDS = {
 
   milk: { allergens: ['milk'] },
   yogurt: { allergens: ['milk'], staple: 'yogurt' },
-  softCheese: { allergens: ['milk'], pregnancy: 'avoid' },
+  cheese: { allergens: ['milk'], staple: 'cheese' },
+  softCheese: { allergens: ['milk'], pregnancy: 'avoid', staple: 'cheese' },
   rennetCheese: { allergens: ['milk'], isAnimal: true },
   egg: { allergens: ['eggs'], staple: 'egg' },
 
@@ -44,9 +44,10 @@ export const KINDS = {
   meat: { isAnimal: true, staple: 'meat' },
 
   potato: { staple: 'potato' },
-  taro: { staple: 'taro' },
+  taro: { isHardToFind: true, staple: 'taro' },
   plantain: { staple: 'banana' },
   banana: { staple: 'banana' },
+  mango: { staple: 'mango' },
   apple: { staple: 'apple' },
   avocado: { staple: 'avocado' },
   aubergine: { staple: 'aubergine' },

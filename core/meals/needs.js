@@ -23,6 +23,7 @@ export function describeNeeds(records, now) {
     carbShareLimit: has('diabetes') ? DIABETES_CARB_SHARE : null,
     flags: [has('diabetes') && 'low_sugar', needsLowSalt && 'low_salt'].filter(Boolean),
     isVegetarian: Boolean(records.profile.vegetarian),
+    hasKidneyDisease: has('kidney_disease'),
     isPregnant: has('pregnancy'),
   };
 }

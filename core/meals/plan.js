@@ -1,8 +1,8 @@
 import { dayOf } from './calendar.js';
 import { readChoices, writeChoices } from './choices.js';
-import { byCost, menuFor } from './menu.js';
+import { menuFor } from './menu.js';
 import { describeNeeds } from './needs.js';
-import { BREACH, MISS } from './score.js';
+import { BREACH, byCost, MISS } from './score.js';
 import { searchFor } from './search.js';
 import { serve } from './serving.js';
 import { MEAL_SLOTS } from './templates/index.js';
@@ -12,16 +12,16 @@ const NUTRIENTS = ['kcal', 'proteinG', 'fatG', 'carbsG', 'sodiumMg'];
 /** How many of a slot's most fitting dishes one search looks at. */
 const SHORTLIST = 7;
 
-/** The slots that keep to the rota, in each attempt. Variety gives way only where it costs a target. */
-const ATTEMPTS = [MEAL_SLOTS, ['lunch', 'dinner'], []];
+/** Today's rota comes first. Only where it misses a target does variety give way to the closest dishes of all. */
+const ATTEMPTS = [
+  (menu) => menu.filter((dish) => dish.isOnRota).sort(byCost),
+  (menu) => [...menu].sort((a, b) => a.lopsidedness - b.lopsidedness),
+];
 
 function chooseDishes(menus, search) {
   let chosen = null;
-  for (const rotaSlots of ATTEMPTS) {
-    const shortlists = MEAL_SLOTS.map((mealSlot, slot) =>
-      menus[slot].filter((dish) => dish.isOnRota || !rotaSlots.includes(mealSlot)).slice(0, SHORTLIST),
-    );
-    const { servings, cost } = search.pickDishes(shortlists);
+  for (const rank of ATTEMPTS) {
+    const { servings, cost } = search.pickDishes(menus.map((menu) => rank(menu).slice(0, SHORTLIST)));
     const dishes = servings.map(({ template }, slot) => menus[slot].find(({ id }) => id === template.id));
     if (cost < MISS) return dishes;
     if (cost < BREACH) chosen ??= dishes;

@@ -5,8 +5,10 @@ const MACRO_TOLERANCE = 0.1;
 /** What a macro outside its tolerance costs. It outweighs all matters of taste. */
 export const MISS = 100;
 
-/** What a broken medical limit or kcal tolerance costs. It outweighs all else, and such a plan is never shown. */
+/** What a broken medical limit costs. It outweighs all else, and such a plan is never shown. */
 export const BREACH = 1e6;
+
+export const byCost = (a, b) => a.cost - b.cost;
 
 // Growing with the excess lets the search find its way back under a limit.
 const breach = (amount, limit) => BREACH * (amount / limit) ** 2;
@@ -29,11 +31,13 @@ export function scorerFor({ targets, kcalSlack, sodiumLimitMg, proteinLimitG, ca
     if (fat > 1 || fat < -1) score += MISS;
     if (carbs > 1 || carbs < -1) score += MISS;
 
-    if (energy > 1 || energy < -1) score += breach(energy, 1);
     if (sodiumLimitMg && sodiumMg > sodiumLimitMg) score += breach(sodiumMg, sodiumLimitMg);
     if (proteinLimitG && proteinG > proteinLimitG) score += breach(proteinG, proteinLimitG);
     if (carbShareLimit) {
-      const carbShare = (carbsG * KCAL_PER_GRAM.carbsG) / kcal;
+      // USDA's kcal and the sum of the macros' differ by a few percent. The limit must hold by either.
+      const carbKcal = carbsG * KCAL_PER_GRAM.carbsG;
+      const macroKcal = carbKcal + proteinG * KCAL_PER_GRAM.proteinG + fatG * KCAL_PER_GRAM.fatG;
+      const carbShare = carbKcal / Math.min(kcal, macroKcal);
       if (carbShare > carbShareLimit) score += breach(carbShare, carbShareLimit);
     }
     return score;

@@ -1,8 +1,5 @@
-import { byCost } from './menu.js';
-import { BREACH, scorerFor } from './score.js';
-
-/** What it costs when two meals of a day share a staple. */
-const REPEAT = 1.5;
+import { byCost, scorerFor } from './score.js';
+import { REPEAT } from './taste.js';
 
 /** Each way to take two of the four slots, followed by the two that stay. */
 const PAIRS = [
@@ -14,9 +11,17 @@ const PAIRS = [
   [1, 3, 0, 2],
 ];
 
-export const NO_PLAN = { servings: [], cost: Infinity };
+const MOST_TURNS = 3 * PAIRS.length;
 
-/** The searches for `needs`. Each gives the cheapest plan that it finds: `{ servings, cost }`, a serving a slot. */
+// Summed in another order, the same plan can look a hair cheaper.
+const LEAST_GAIN = 0.01;
+
+const NO_PLAN = { servings: [], cost: Infinity };
+
+/**
+ * The searches for `needs`. Each gives the cheapest plan that it finds within the kcal tolerance, as
+ * `{ servings, cost }` with a serving a slot. The cost is infinite where it finds none.
+ */
 export function searchFor(needs) {
   const score = scorerFor(needs);
   const leastKcal = needs.targets.kcal - needs.kcalSlack;
@@ -46,7 +51,7 @@ export function searchFor(needs) {
       for (let second = 0; second < seconds.length; second++) {
         const b = seconds[second];
         const dayKcal = kcal + b.kcal;
-        if ((dayKcal < leastKcal || dayKcal > mostKcal) && ceiling < BREACH) continue;
+        if (dayKcal < leastKcal || dayKcal > mostKcal) continue;
         let cost = costOfThree + secondCosts[second] + (a.staples & b.staples ? REPEAT : 0);
         if (cost >= ceiling) continue;
         cost += score(dayKcal, proteinG + b.proteinG, fatG + b.fatG, carbsG + b.carbsG, sodiumMg + b.sodiumMg);
@@ -75,8 +80,8 @@ export function searchFor(needs) {
     if (options.some((servings) => servings.length === 0)) return NO_PLAN;
 
     let plan = { servings: options.map((servings) => servings[0]), cost: Infinity };
-    for (let turn = 0, settled = 0; settled < PAIRS.length && turn < 3 * PAIRS.length; turn++) {
-      const better = refill(plan.servings, options, PAIRS[turn % PAIRS.length], plan.cost - 0.01);
+    for (let turn = 0, settled = 0; settled < PAIRS.length && turn < MOST_TURNS; turn++) {
+      const better = refill(plan.servings, options, PAIRS[turn % PAIRS.length], plan.cost - LEAST_GAIN);
       settled = better ? 1 : settled + 1;
       plan = better ?? plan;
     }

@@ -12,6 +12,7 @@ export const BREAKFASTS = [
     cuisine: 'Chinese',
     foods: { whiteRice: 220, mushrooms: 50, carrot: 40, sesameOil: 2.5 },
     seasoning: 'ginger, chives and white pepper',
+    isSavoury: true,
   },
   {
     id: 'apple-rice',
@@ -26,6 +27,7 @@ export const BREAKFASTS = [
     cuisine: 'West African',
     foods: { plantain: 230, tomato: 80, redPepper: 50, onion: 30, rapeseedOil: 2.5 },
     seasoning: 'ginger and chilli',
+    isSavoury: true,
   },
   {
     id: 'peach-polenta',
@@ -42,6 +44,7 @@ export const BREAKFASTS = [
     cuisine: 'Mexican',
     foods: { tortilla: 3, avocado: 1, tomato: 80, oliveOil: 1, lemonJuice: 1 },
     seasoning: 'coriander and chilli',
+    isSavoury: true,
   },
   {
     id: 'potato-hash',
@@ -49,6 +52,7 @@ export const BREAKFASTS = [
     cuisine: 'Spanish',
     foods: { potato: 200, redPepper: 70, onion: 40, olives: 20, oliveOil: 4.5 },
     seasoning: 'smoked paprika and parsley',
+    isSavoury: true,
   },
   {
     id: 'garlic-rice',
@@ -56,6 +60,7 @@ export const BREAKFASTS = [
     cuisine: 'Filipino',
     foods: { whiteRice: 130, avocado: 0.5, tomato: 80, garlic: 2, rapeseedOil: 3.5 },
     seasoning: 'black pepper',
+    isSavoury: true,
   },
   {
     id: 'walnut-porridge',
@@ -75,9 +80,9 @@ export const BREAKFASTS = [
   },
   {
     id: 'avocado-toast',
-    name: 'Egg and avocado on toast, with an orange',
+    name: 'Egg and avocado on toast',
     cuisine: 'Australian',
-    foods: { bread: 1, boiledEgg: 1, avocado: 0.5, pumpkinSeeds: 15, orange: 1 },
+    foods: { bread: 1, boiledEgg: 2, avocado: 0.5, pumpkinSeeds: 10, tomato: 80 },
     seasoning: 'chilli flakes and black pepper',
   },
   {
@@ -86,6 +91,7 @@ export const BREAKFASTS = [
     cuisine: 'Mexican',
     foods: { egg: 2, tortilla: 2, blackBeans: 100, tomato: 100 },
     seasoning: 'cumin, coriander and chilli',
+    isSavoury: true,
   },
   {
     id: 'pear-millet',
@@ -100,6 +106,7 @@ export const BREAKFASTS = [
     cuisine: 'British',
     foods: { whiteBeans: 170, bread: 1, tomato: 150, garlic: 1, oliveOil: 2 },
     seasoning: 'thyme and smoked paprika',
+    isSavoury: true,
   },
   {
     id: 'ricotta-toast',
@@ -108,11 +115,20 @@ export const BREAKFASTS = [
     foods: { bread: 2, ricotta: 90, strawberries: 120, pistachios: 15, honey: 1 },
   },
   {
+    id: 'mushroom-omelette',
+    name: 'Mushroom omelette with sautéed potatoes',
+    cuisine: 'French',
+    foods: { egg: 2, potato: 190, mushrooms: 80, oliveOil: 1 },
+    seasoning: 'chives and black pepper',
+    isSavoury: true,
+  },
+  {
     id: 'shakshuka',
     name: 'Shakshuka with chickpeas',
     cuisine: 'North African',
     foods: { egg: 2, chickpeas: 110, tomato: 150, redPepper: 60, oliveOil: 0.5 },
     seasoning: 'cumin and paprika',
+    isSavoury: true,
   },
 
   // Rich in protein
@@ -128,6 +144,7 @@ export const BREAKFASTS = [
     cuisine: 'Mexican',
     foods: { tofu: 170, blackBeans: 110, tomato: 80, spinach: 40 },
     seasoning: 'turmeric, cumin and chilli',
+    isSavoury: true,
   },
   {
     id: 'yogurt-porridge',
@@ -138,24 +155,26 @@ export const BREAKFASTS = [
   },
   {
     id: 'frittata',
-    name: 'Spinach and potato frittata',
+    name: 'Potato, pea and spinach frittata',
     cuisine: 'Italian',
-    foods: { egg: 2, eggWhite: 4, potato: 150, spinach: 50, tomato: 80 },
+    foods: { egg: 2, eggWhite: 1, potato: 200, spinach: 40, peas: 50 },
     seasoning: 'basil and black pepper',
+    isSavoury: true,
   },
   {
     id: 'raspberry-yogurt',
     name: 'Greek yogurt with raspberries and toasted seeds',
     cuisine: 'Greek',
-    foods: { fatFreeYogurt: 340, raspberries: 50, pumpkinSeeds: 30 },
+    foods: { fatFreeYogurt: 290, raspberries: 60, pumpkinSeeds: 35 },
     seasoning: 'vanilla',
   },
   {
     id: 'turkish-eggs',
     name: 'Turkish eggs with garlic yogurt and white beans',
     cuisine: 'Turkish',
-    foods: { boiledEgg: 1, yogurt: 250, whiteBeans: 100, garlic: 1 },
+    foods: { boiledEgg: 1, fatFreeYogurt: 260, whiteBeans: 90, garlic: 1, oliveOil: 0.5 },
     seasoning: 'dill and chilli flakes',
+    isSavoury: true,
   },
 
   // With fish or meat
@@ -165,6 +184,7 @@ export const BREAKFASTS = [
     cuisine: 'American',
     foods: { turkey: 130, sweetPotato: 130, redPepper: 50, spinach: 30, oliveOil: 2 },
     seasoning: 'smoked paprika',
+    isSavoury: true,
   },
   {
     id: 'kedgeree',
@@ -172,6 +192,7 @@ export const BREAKFASTS = [
     cuisine: 'British',
     foods: { cod: 90, brownRice: 140, boiledEgg: 1, peas: 50, rapeseedOil: 1 },
     seasoning: 'turmeric, cumin and parsley',
+    isSavoury: true,
   },
   {
     id: 'chicken-congee',
@@ -179,5 +200,6 @@ export const BREAKFASTS = [
     cuisine: 'Chinese',
     foods: { chicken: 120, whiteRice: 130, pakChoi: 80, sesameOil: 1.5 },
     seasoning: 'ginger, chives and white pepper',
+    isSavoury: true,
   },
 ];

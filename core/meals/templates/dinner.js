@@ -32,9 +32,9 @@ export const DINNERS = [
   // Little protein, more fat
   {
     id: 'ratatouille',
-    name: 'Ratatouille with herbed rice',
+    name: 'Ratatouille with walnut rice',
     cuisine: 'French',
-    foods: { whiteRice: 170, aubergine: 100, courgette: 80, tomato: 100, redPepper: 50, garlic: 1, oliveOil: 7.5 },
+    foods: { whiteRice: 170, aubergine: 100, courgette: 80, tomato: 100, redPepper: 50, walnuts: 10, oliveOil: 6 },
     seasoning: 'thyme and basil',
   },
   {
@@ -82,6 +82,13 @@ export const DINNERS = [
     seasoning: 'ginger and chilli',
   },
   {
+    id: 'walnut-pesto',
+    name: 'Pasta with broccoli and walnut pesto',
+    cuisine: 'Italian',
+    foods: { wholemealPasta: 190, broccoli: 120, walnuts: 15, cheddar: 15, garlic: 1, oliveOil: 2.5 },
+    seasoning: 'basil and black pepper',
+  },
+  {
     id: 'chickpea-tagine',
     name: 'Chickpea and pumpkin tagine with couscous',
     cuisine: 'Moroccan',
@@ -89,10 +96,17 @@ export const DINNERS = [
     seasoning: 'cumin, cinnamon and coriander',
   },
   {
+    id: 'chana-masala',
+    name: 'Chana masala with chapati',
+    cuisine: 'Indian',
+    foods: { chickpeas: 160, chapati: 1, tomato: 120, onion: 50, yogurt: 50, rapeseedOil: 3 },
+    seasoning: 'garam masala, ginger and coriander',
+  },
+  {
     id: 'peanut-stew',
     name: 'Black-eyed bean and peanut stew with millet',
     cuisine: 'West African',
-    foods: { blackEyedBeans: 150, millet: 100, tomato: 120, kale: 60, peanutButter: 6, rapeseedOil: 1 },
+    foods: { cowpeas: 150, millet: 100, tomato: 120, kale: 60, peanutButter: 6, rapeseedOil: 1 },
     seasoning: 'ginger and chilli',
   },
 
@@ -108,7 +122,7 @@ export const DINNERS = [
     id: 'tempeh-chilli',
     name: 'Tempeh and kidney bean chilli',
     cuisine: 'Mexican',
-    foods: { tempeh: 140, kidneyBeans: 150, tomato: 150, redPepper: 60, fatFreeYogurt: 120 },
+    foods: { tempeh: 140, kidneyBeans: 170, tomato: 130, redPepper: 50, fatFreeYogurt: 100 },
     seasoning: 'cumin, smoked paprika and chilli',
   },
   {
@@ -127,9 +141,9 @@ export const DINNERS = [
   },
   {
     id: 'tempeh-tikka',
-    name: 'Tempeh tikka with split pea dal and raita',
+    name: 'Tempeh and cauliflower tikka with dal',
     cuisine: 'Indian',
-    foods: { tempeh: 160, splitPeas: 110, fatFreeYogurt: 190, cauliflower: 100, cucumber: 50 },
+    foods: { tempeh: 140, lentils: 180, fatFreeYogurt: 130, cauliflower: 80 },
     seasoning: 'garam masala, turmeric and mint',
   },
   {
@@ -145,7 +159,7 @@ export const DINNERS = [
     id: 'baked-salmon',
     name: 'Baked salmon with new potatoes and asparagus',
     cuisine: 'British',
-    foods: { salmon: 130, potato: 270, asparagus: 120, oliveOil: 1.5, lemonJuice: 2 },
+    foods: { salmon: 130, potato: 300, asparagus: 120, oliveOil: 0.5, lemonJuice: 2 },
     seasoning: 'dill and black pepper',
   },
   {
@@ -184,6 +198,13 @@ export const DINNERS = [
     seasoning: 'rosemary and black pepper',
   },
   {
+    id: 'chicken-traybake',
+    name: 'Lemon chicken traybake with potatoes',
+    cuisine: 'Greek',
+    foods: { chickenThigh: 90, potato: 240, redPepper: 80, onion: 40, oliveOil: 4, lemonJuice: 3 },
+    seasoning: 'oregano and black pepper',
+  },
+  {
     id: 'spiced-lamb',
     name: 'Spiced lamb with couscous and courgette',
     cuisine: 'Moroccan',
@@ -208,7 +229,7 @@ export const DINNERS = [
     id: 'almond-trout',
     name: 'Trout with almonds, green beans and rice',
     cuisine: 'French',
-    foods: { trout: 120, brownRice: 190, greenBeans: 120, almonds: 10, oliveOil: 1.5, lemonJuice: 2 },
+    foods: { trout: 120, brownRice: 210, greenBeans: 120, almonds: 10, oliveOil: 0.5, lemonJuice: 2 },
     seasoning: 'parsley',
   },
 ];

@@ -89,6 +89,13 @@ export const LUNCHES = [
     seasoning: 'cumin and paprika',
   },
   {
+    id: 'egg-fried-rice',
+    name: 'Egg fried rice with peas and cashews',
+    cuisine: 'Chinese',
+    foods: { egg: 2, brownRice: 180, peas: 60, cashews: 10, sesameOil: 1 },
+    seasoning: 'ginger, chives and white pepper',
+  },
+  {
     id: 'bean-soup',
     name: 'Tuscan bean and pasta soup',
     cuisine: 'Italian',
@@ -122,7 +129,7 @@ export const LUNCHES = [
     id: 'tempeh-shawarma',
     name: 'Tempeh shawarma bowl with garlic yogurt',
     cuisine: 'Middle Eastern',
-    foods: { tempeh: 160, fatFreeYogurt: 170, bulgur: 110, tomato: 80, cucumber: 80, garlic: 1 },
+    foods: { tempeh: 140, fatFreeYogurt: 120, bulgur: 130, whiteBeans: 50, tomato: 60, cucumber: 60 },
     seasoning: 'cumin, paprika and allspice',
   },
   {
@@ -196,6 +203,13 @@ export const LUNCHES = [
     cuisine: 'Chinese',
     foods: { prawns: 90, brownRice: 230, peas: 60, carrot: 40, rapeseedOil: 2, sesameOil: 1, soySauce: 0.5 },
     seasoning: 'ginger and chives',
+  },
+  {
+    id: 'chicken-pasta-salad',
+    name: 'Chicken, apple and walnut pasta salad',
+    cuisine: 'American',
+    foods: { chicken: 70, pasta: 140, apple: 0.5, lettuce: 50, walnuts: 15, oliveOil: 2, lemonJuice: 2 },
+    seasoning: 'tarragon and black pepper',
   },
   {
     id: 'chicken-quinoa',

@@ -8,11 +8,12 @@ export const SNACKS = [
     seasoning: 'cinnamon',
   },
   {
-    id: 'taro-chips',
-    name: 'Oven-baked taro chips',
+    id: 'taro-wedges',
+    name: 'Crisp taro wedges',
     cuisine: 'Caribbean',
     foods: { taro: 110, rapeseedOil: 1.5 },
     seasoning: 'smoked paprika',
+    isSavoury: true,
   },
   {
     id: 'fruit-salad',
@@ -35,6 +36,7 @@ export const SNACKS = [
     cuisine: 'Mexican',
     foods: { avocado: 0.5, tortilla: 1, tomato: 40, oliveOil: 1, lemonJuice: 1 },
     seasoning: 'coriander and chilli',
+    isSavoury: true,
   },
   {
     id: 'patatas-bravas',
@@ -42,6 +44,7 @@ export const SNACKS = [
     cuisine: 'Spanish',
     foods: { potato: 110, tomato: 60, oliveOil: 2.5 },
     seasoning: 'smoked paprika',
+    isSavoury: true,
   },
   {
     id: 'raspberries-walnuts',
@@ -55,6 +58,7 @@ export const SNACKS = [
     cuisine: 'Greek',
     foods: { aubergine: 100, riceCake: 2, oliveOil: 2.5, lemonJuice: 1 },
     seasoning: 'smoked paprika and parsley',
+    isSavoury: true,
   },
 
   // Moderate protein
@@ -64,6 +68,15 @@ export const SNACKS = [
     cuisine: 'Indian',
     foods: { chickpeas: 100, rapeseedOil: 1 },
     seasoning: 'cumin and chilli',
+    isSavoury: true,
+  },
+  {
+    id: 'chilli-sweetcorn',
+    name: 'Charred sweetcorn with chilli and lemon',
+    cuisine: 'Mexican',
+    foods: { sweetcorn: 150, oliveOil: 1.5, lemonJuice: 1 },
+    seasoning: 'coriander and chilli',
+    isSavoury: true,
   },
   {
     id: 'dates-pistachios',
@@ -78,6 +91,25 @@ export const SNACKS = [
     foods: { riceCake: 2, peanutButter: 4 },
   },
   {
+    id: 'cheddar-apple',
+    name: 'Cheddar with apple slices',
+    cuisine: 'British',
+    foods: { cheddar: 20, apple: 1.5 },
+  },
+  {
+    id: 'banana-smoothie',
+    name: 'Strawberry and banana smoothie',
+    cuisine: 'American',
+    foods: { milk: 200, strawberries: 100, banana: 0.5 },
+  },
+  {
+    id: 'egg-rice-cakes',
+    name: 'Boiled egg with rice cakes and tomatoes',
+    cuisine: 'British',
+    foods: { boiledEgg: 1, riceCake: 2, tomato: 80, oliveOil: 0.5 },
+    seasoning: 'black pepper',
+  },
+  {
     id: 'mango-lassi',
     name: 'Mango lassi',
     cuisine: 'Indian',
@@ -88,7 +120,7 @@ export const SNACKS = [
     id: 'orange-almonds',
     name: 'An orange and a handful of almonds',
     cuisine: 'Spanish',
-    foods: { orange: 1, almonds: 25 },
+    foods: { orange: 1, almonds: 20 },
   },
 
   // Rich in protein
@@ -98,12 +130,20 @@ export const SNACKS = [
     cuisine: 'Japanese',
     foods: { edamame: 160, lemonJuice: 1 },
     seasoning: 'chilli flakes',
+    isSavoury: true,
   },
   {
     id: 'peach-yogurt',
     name: 'Greek yogurt with peach and honey',
     cuisine: 'Greek',
     foods: { fatFreeYogurt: 200, peach: 1, honey: 1 },
+  },
+  {
+    id: 'strawberry-yogurt',
+    name: 'Vanilla yogurt with strawberries',
+    cuisine: 'British',
+    foods: { fatFreeYogurt: 240, strawberries: 100 },
+    seasoning: 'vanilla',
   },
   {
     id: 'almond-yogurt',
@@ -118,6 +158,7 @@ export const SNACKS = [
     cuisine: 'Chinese',
     foods: { tofu: 130, cucumber: 80 },
     seasoning: 'five-spice',
+    isSavoury: true,
   },
   {
     id: 'cottage-cheese',
@@ -129,8 +170,9 @@ export const SNACKS = [
     id: 'bean-dip',
     name: 'White bean and yogurt dip with cucumber',
     cuisine: 'Turkish',
-    foods: { whiteBeans: 70, yogurt: 120, cucumber: 100, lemonJuice: 1 },
+    foods: { whiteBeans: 60, fatFreeYogurt: 140, cucumber: 80, lemonJuice: 1 },
     seasoning: 'dill and black pepper',
+    isSavoury: true,
   },
   {
     id: 'lettuce-cups',
@@ -138,5 +180,6 @@ export const SNACKS = [
     cuisine: 'Thai',
     foods: { chicken: 90, lettuce: 50, carrot: 40, sesameOil: 0.5, lemonJuice: 2 },
     seasoning: 'mint and chilli',
+    isSavoury: true,
   },
 ];
