@@ -5,12 +5,14 @@ import { validatorCompiler } from 'fastify-type-provider-zod';
 import { openDatabase } from './database.js';
 import { errorForLog, sendError } from './errors.js';
 import { createMailer } from './mailer.js';
+import { articleRoutes } from './modules/articles/routes.js';
 import { authRoutes } from './modules/auth/routes.js';
 import { requireAccess } from './modules/auth/sessions.js';
 import { entryRoutes } from './modules/entries/routes.js';
 import { goalRoutes } from './modules/goal/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
 import { profileRoutes } from './modules/profile/routes.js';
+import { requestRoutes } from './modules/requests/routes.js';
 
 const SYSTEM_CLOCK = { now: () => new Date() };
 
@@ -55,6 +57,8 @@ export function buildApp(settings, clock = SYSTEM_CLOCK) {
     api.register(authRoutes);
     api.register(profileRoutes);
     api.register(goalRoutes);
+    api.register(requestRoutes);
+    api.register(articleRoutes);
     for (const name of Object.keys(COLLECTIONS)) api.register(entryRoutes, { name });
   });
 

@@ -32,3 +32,11 @@ export function splitMacros(person, kcal) {
 
   return { macros: { proteinG: roundTo(protein), fatG: roundTo(fat), carbsG: roundTo(carbs) }, limits };
 }
+
+/** Each macro's whole percent of the energy. Fat takes up the rounding, so they make 100 and no cap seems broken. */
+export function macroPercents(macros) {
+  const kcalOf = (macro) => macros[macro] * KCAL_PER_GRAM[macro];
+  const total = kcalOf('proteinG') + kcalOf('fatG') + kcalOf('carbsG');
+  const [proteinG, carbsG] = ['proteinG', 'carbsG'].map((macro) => roundTo((100 * kcalOf(macro)) / total));
+  return { proteinG, fatG: 100 - proteinG - carbsG, carbsG };
+}

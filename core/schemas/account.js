@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
+import { checkFields, digitsField } from './fields.js';
 import { profileSchema } from './profile.js';
+import { ACCOUNT_FIELDS, ignoringHiddenWorkerFields, missingWorkerFields } from './worker.js';
 
 const email = z
   .string('Enter your e-mail address.')
@@ -19,11 +21,11 @@ const newPassword = password
   .min(8, 'Use at least 8 characters.')
   .refine((text) => /\p{L}/u.test(text) && /\p{Nd}/u.test(text), 'Include a letter and a digit.');
 
-const CODE_MESSAGE = `Enter the ${LIMITS.codeDigits}-digit code from the e-mail.`;
-const code = z
-  .string(CODE_MESSAGE)
-  .overwrite((text) => text.normalize('NFKC').replace(/[\s-]/g, ''))
-  .regex(new RegExp(`^\\d{${LIMITS.codeDigits}}$`), CODE_MESSAGE);
+const code = digitsField(
+  LIMITS.codeDigits,
+  LIMITS.codeDigits,
+  `Enter the ${LIMITS.codeDigits}-digit code from the e-mail.`,
+);
 
 export const emailSchema = z.object({ email });
 export const verifySchema = z.object({ email, code });
@@ -31,6 +33,9 @@ export const signInSchema = z.object({ email, password });
 export const resetSchema = z.object({ email, code, password: newPassword });
 
 export const signUpSchema = (clock) =>
-  profileSchema(clock)
-    .pick({ name: true, birthDate: true })
-    .extend({ email, password: newPassword, accountType: z.enum(['general'], 'Choose an account type.') });
+  ignoringHiddenWorkerFields(
+    profileSchema(clock)
+      .pick({ name: true, birthDate: true })
+      .extend({ email, password: newPassword, ...ACCOUNT_FIELDS })
+      .superRefine(checkFields(missingWorkerFields)),
+  );

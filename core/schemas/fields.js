@@ -19,6 +19,13 @@ export const textField = (max, whenEmpty) =>
     .max(max, `Use at most ${max} characters.`)
     .refine((text) => !UNSTORABLE.test(text), 'Remove the character that is not text.');
 
+/** Digits as text, so that leading zeros stay. The spaces and dashes that people group them with go. */
+export const digitsField = (least, most, message) =>
+  z
+    .string(message)
+    .overwrite((text) => text.normalize('NFKC').replace(/[\s-]/g, ''))
+    .regex(new RegExp(`^\\d{${least},${most}}$`), message);
+
 export function measureField(measure) {
   const { min, max, whole } = MEASURES[measure];
   const error = ({ input }) => (input == null ? 'Enter a value.' : 'Enter one number, with no unit.');

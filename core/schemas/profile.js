@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { ageOn } from '../dates.js';
 import { LIMITS } from '../limits.js';
 import { SUGAR_UNITS, UNIT_SYSTEMS } from '../units.js';
-import { measureField, pastDateField, textField } from './fields.js';
+import { checkFields, measureField, pastDateField, textField } from './fields.js';
+import { ACCOUNT_FIELDS, ignoringHiddenWorkerFields, missingWorkerFields } from './worker.js';
 
 export const SEXES = ['female', 'male'];
 export const ACTIVITY_LEVELS = ['sedentary', 'light', 'moderate', 'active', 'very_active'];
@@ -21,7 +22,6 @@ const ADULT_AGE = 18;
 const birthDateField = (clock) =>
   pastDateField(clock).refine((date) => ageOn(date, clock.now()) >= ADULT_AGE, `You must be ${ADULT_AGE} or over.`);
 
-/** The fields of a profile that its owner may edit. */
 export const profileSchema = (clock) =>
   z.object({
     name: textField(LIMITS.nameChars, 'Enter your name.'),
@@ -36,5 +36,15 @@ export const profileSchema = (clock) =>
     sugarUnit: z.enum(SUGAR_UNITS, 'Choose a blood sugar unit.'),
     vegetarian: z.boolean(),
   });
+
+/** Any of the fields that a user may edit. `resubmit` asks again after a rejection, with the same details. */
+export const profileChangesSchema = (clock) =>
+  ignoringHiddenWorkerFields(
+    profileSchema(clock)
+      .extend({ ...ACCOUNT_FIELDS, resubmit: z.boolean() })
+      .partial(),
+  );
+
+export const profileFormSchema = (clock) => profileChangesSchema(clock).superRefine(checkFields(missingWorkerFields));
 
 export const isOnboarded = (profile) => Boolean(profile.sex && profile.heightCm && profile.activityLevel);

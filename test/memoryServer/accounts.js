@@ -3,8 +3,10 @@ import {
   describePerson,
   emailSchema,
   goalSchema,
-  profileSchema,
+  missingWorkerFields,
+  profileChangesSchema,
   refuseGoal,
+  requestChange,
   resetSchema,
   signInSchema,
   signUpSchema,
@@ -13,6 +15,14 @@ import {
 
 const DONE = [200, { message: 'Done.' }];
 const EXISTS = 'Account exists, sign in instead.';
+const GENERAL = {
+  accountType: 'general',
+  workerStatus: 'none',
+  employeeNo: null,
+  unit: null,
+  rejectReason: null,
+  isCoordinator: false,
+};
 const NEW_PROFILE = {
   sex: null,
   heightCm: null,
@@ -21,11 +31,22 @@ const NEW_PROFILE = {
   units: 'metric',
   sugarUnit: 'mg_dl',
   vegetarian: false,
-  isCoordinator: false,
+  ...GENERAL,
 };
 
 function refuse(fields) {
   if (fields) throw Object.assign(new Error('Refused'), { fields });
+}
+
+function editProfile(user, changes) {
+  const { resubmit, ...after } = { ...user.profile, ...changes };
+  refuse(missingWorkerFields(after));
+  const change = requestChange(user.profile, { ...after, resubmit });
+  if (change === 'submit') user.requestId = randomUUID();
+  user.profile = {
+    ...after,
+    ...{ submit: { workerStatus: 'pending', rejectReason: null }, withdraw: GENERAL }[change],
+  };
 }
 
 export function accountCalls({ clock, users, sessions, lastCodes }) {
@@ -44,6 +65,10 @@ export function accountCalls({ clock, users, sessions, lastCodes }) {
     return user;
   }
 
+  function endSessionsOf(user) {
+    for (const [token, owner] of sessions) if (owner === user) sessions.delete(token);
+  }
+
   function setGoal({ user, body }) {
     const goal = goalSchema.parse(body);
     const metrics = [...(user.rows.metrics?.values() ?? [])];
@@ -54,7 +79,7 @@ export function accountCalls({ clock, users, sessions, lastCodes }) {
 
   return {
     'POST /auth/signup'({ body }) {
-      const { email, password, name, birthDate } = signUpSchema(clock).parse(body);
+      const { email, password, name, birthDate, ...account } = signUpSchema(clock).parse(body);
       if (users.has(email)) return [409, { message: EXISTS, fields: { email: EXISTS } }];
       const user = {
         password,
@@ -63,6 +88,7 @@ export function accountCalls({ clock, users, sessions, lastCodes }) {
         lastSeq: 0,
         profile: { ...NEW_PROFILE, id: randomUUID(), email, name, birthDate },
       };
+      editProfile(user, account);
       users.set(email, user);
       mailCode(user, 'verify');
       return [201, { mailSent: true }];
@@ -73,7 +99,7 @@ export function accountCalls({ clock, users, sessions, lastCodes }) {
     'POST /auth/reset'({ body }) {
       const reset = resetSchema.parse(body);
       const user = Object.assign(redeem(reset, 'reset'), { password: reset.password });
-      for (const [token, owner] of sessions) if (owner === user) sessions.delete(token);
+      endSessionsOf(user);
       return DONE;
     },
     'POST /auth/signin'({ body }) {
@@ -90,9 +116,15 @@ export function accountCalls({ clock, users, sessions, lastCodes }) {
       return DONE;
     },
 
+    'DELETE /account'({ user }) {
+      endSessionsOf(user);
+      users.delete(user.profile.email);
+      return [204];
+    },
+
     'GET /profile': ({ user }) => [200, user.profile],
     'PUT /profile'({ user, body }) {
-      Object.assign(user.profile, profileSchema(clock).partial().parse(body));
+      editProfile(user, profileChangesSchema(clock).parse(body));
       if (user.profile.conditions.includes('pregnancy') && user.goal?.type === 'lose') user.goal.type = 'maintain';
       return [200, user.profile];
     },

@@ -2,6 +2,7 @@ import { messagesByField } from '@wendwell/core';
 import { ZodError } from 'zod';
 import { accountCalls } from './accounts.js';
 import { entryCalls } from './entries.js';
+import { programCalls } from './program.js';
 
 /**
  * The API in memory, for tests of screens and services. Its `http` goes on a device. Set `fault` to
@@ -10,7 +11,7 @@ import { entryCalls } from './entries.js';
  */
 export function createMemoryServer(clock = { now: () => new Date() }) {
   const data = { clock, users: new Map(), sessions: new Map(), lastCodes: new Map() };
-  const calls = { ...accountCalls(data), ...entryCalls(data) };
+  const calls = { ...accountCalls(data), ...entryCalls(data), ...programCalls(data) };
 
   function answer(call, { headers, data: text, params = {} }, id) {
     const token = headers.Authorization?.replace('Bearer ', '');
@@ -46,7 +47,8 @@ export function createMemoryServer(clock = { now: () => new Date() }) {
     calls: [],
     lastCode: (email) => data.lastCodes.get(email),
     endSessions: () => data.sessions.clear(),
-    makeCoordinator: (email) => Object.assign(data.users.get(email).profile, { isCoordinator: true }),
+    makeCoordinator: (email) =>
+      Object.assign(data.users.get(email).profile, { isCoordinator: true, workerStatus: 'approved' }),
   };
   return server;
 }

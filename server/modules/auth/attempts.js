@@ -3,6 +3,10 @@ import { LIMITS } from '@wendwell/core';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { Refusal } from '../../errors.js';
 
+const keyOf = (who) => hash('sha256', who);
+
+export const forgetAttempts = (db, who) => db.run(`DELETE FROM attempts WHERE key LIKE '%:' || $1`, [keyOf(who)]);
+
 function counter(db, keyPrefix, points, minutes, advice) {
   const limiter = new RateLimiterPostgres({
     storeClient: db.pool,
@@ -12,7 +16,6 @@ function counter(db, keyPrefix, points, minutes, advice) {
     points,
     duration: minutes * 60,
   });
-  const keyOf = (who) => hash('sha256', who);
   return {
     /** Counts one attempt, and refuses it if it is over the limit. */
     spend: (who) =>

@@ -3,6 +3,7 @@ import argon2 from '@node-rs/argon2';
 import { emailSchema, resetSchema, signInSchema, signUpSchema, verifySchema } from '@wendwell/core';
 import { z } from 'zod';
 import { Refusal } from '../../errors.js';
+import { submitRequest } from '../requests/queries.js';
 import { createAttempts } from './attempts.js';
 import { createCodes } from './codes.js';
 import { endSession, openSession } from './sessions.js';
@@ -43,11 +44,16 @@ export async function authRoutes(app) {
     }),
     async ({ body, ip }, reply) => {
       await attempts.signUps.spend(ip);
-      const created = await db.run(
-        'INSERT INTO users (email, password_hash, name, birth_date) VALUES ($1, $2, $3, $4) ON CONFLICT (email) DO NOTHING',
-        [body.email, await hashPassword(body.password), body.name, body.birthDate],
-      );
-      if (!created) throw new Refusal(409, EXISTS, { fields: { email: EXISTS } });
+      const passwordHash = await hashPassword(body.password);
+      await db.transaction(async (tx) => {
+        const user = await tx.one(
+          `INSERT INTO users (email, password_hash, name, birth_date) VALUES ($1, $2, $3, $4)
+           ON CONFLICT (email) DO NOTHING RETURNING id`,
+          [body.email, passwordHash, body.name, body.birthDate],
+        );
+        if (!user) throw new Refusal(409, EXISTS, { fields: { email: EXISTS } });
+        if (body.accountType === 'worker') await submitRequest(tx, user.id, body);
+      });
       const mailSent = await codes.mail(body.email, 'verify');
       return reply
         .code(201)

@@ -24,10 +24,18 @@ export const endSession = (db, request) =>
 
 export const signedOut = () => new Refusal(401, 'Please sign in again.');
 
-/** Every route needs a session, unless its `config.access` is `public`. */
+export const isCoordinator = async (db, userId) =>
+  (await db.run('SELECT FROM users WHERE id = $1 AND is_coordinator', [userId])) > 0;
+
+export async function requireCoordinator({ server, userId }) {
+  if (!(await isCoordinator(server.db, userId))) throw new Refusal(403, 'Only coordinators can do that.');
+}
+
+/** Every route needs a session, unless its `config.access` is `public`. `coordinator` needs the flag too. */
 export async function requireAccess(request, reply) {
   reply.header('cache-control', 'no-store');
-  if (request.routeOptions.config.access === 'public') return;
+  const { access } = request.routeOptions.config;
+  if (access === 'public') return;
   const { db } = request.server;
   const tokenHash = hashOf(tokenOf(request));
   const session = await db.one(
@@ -38,4 +46,5 @@ export async function requireAccess(request, reply) {
   if (!session) throw signedOut();
   if (session.stale) await db.run('UPDATE sessions SET used_at = now() WHERE token_hash = $1', [tokenHash]);
   request.userId = session.userId;
+  if (access === 'coordinator') await requireCoordinator(request);
 }

@@ -1,11 +1,10 @@
-import { COLLECTIONS, idField, LIMITS } from '@wendwell/core';
+import { COLLECTIONS, LIMITS } from '@wendwell/core';
 import { z } from 'zod';
 import { Refusal } from '../../errors.js';
-import { pageOf, pageQuery } from '../../paging.js';
+import { idParams, pageOf, pageQuery } from '../../paging.js';
 import { lockProfile } from '../profile/queries.js';
 import { entryTable } from './table.js';
 
-const params = z.object({ id: idField });
 const unknownEntry = () => new Refusal(404, 'There is no such entry.');
 
 function writable(stored) {
@@ -55,7 +54,7 @@ export async function entryRoutes(app, { name }) {
 
   app.get(
     `/${name}/:id`,
-    { schema: { summary: 'Read one entry, whole', params, response: { 200: whole } } },
+    { schema: { summary: 'Read one entry, whole', params: idParams, response: { 200: whole } } },
     async ({ userId, params: { id } }) => {
       const stored = await table.find(db, userId, id);
       if (stored?.deleted) throw unknownEntry();
@@ -69,7 +68,7 @@ export async function entryRoutes(app, { name }) {
       bodyLimit,
       schema: {
         summary: 'Change some of an entry’s fields. Null clears one',
-        params,
+        params: idParams,
         body: changes,
         response: { 200: summary },
       },
@@ -84,7 +83,13 @@ export async function entryRoutes(app, { name }) {
 
   app.delete(
     `/${name}/:id`,
-    { schema: { summary: 'Delete an entry, even one that has yet to arrive', params, response: { 204: z.null() } } },
+    {
+      schema: {
+        summary: 'Delete an entry, even one that has yet to arrive',
+        params: idParams,
+        response: { 204: z.null() },
+      },
+    },
     async ({ userId, params: { id } }, reply) => {
       await table.erase(db, userId, id);
       return reply.code(204).send();

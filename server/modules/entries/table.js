@@ -1,4 +1,5 @@
 import { columnOf, selectList, setList } from '../../database.js';
+import { readPage } from '../../paging.js';
 
 /**
  * The SQL for one synced collection. Every write takes the user's next number in the statement that
@@ -12,7 +13,7 @@ export function entryTable(table, fields) {
   const isTheRow = 'user_id = $1 AND id = $2';
 
   const sql = {
-    changes: `SELECT ${summary}, deleted FROM ${table} WHERE user_id = $1 AND seq > $2 ORDER BY seq LIMIT $3`,
+    changes: `SELECT ${summary}, deleted FROM ${table} WHERE user_id = $3 AND seq > $1 ORDER BY seq LIMIT $2`,
     find: `SELECT ${whole}, deleted FROM ${table} WHERE ${isTheRow}`,
     findSummary: `SELECT ${summary}, deleted FROM ${table} WHERE ${isTheRow}`,
     insert: `${next}
@@ -34,13 +35,12 @@ export function entryTable(table, fields) {
   ];
 
   return {
-    async changes(db, userId, { cursor, limit }) {
-      const rows = await db.all(sql.changes, [userId, cursor, limit + 1]);
-      const page = { items: [], deletedIds: [], cursor, hasMore: rows.length > limit };
-      for (const { deleted, ...row } of rows.slice(0, limit)) {
+    async changes(db, userId, query) {
+      const { items: rows, cursor, hasMore } = await readPage(db, sql.changes, query, userId);
+      const page = { items: [], deletedIds: [], cursor, hasMore };
+      for (const { deleted, ...row } of rows) {
         if (deleted) page.deletedIds.push(row.id);
         else page.items.push(row);
-        page.cursor = row.seq;
       }
       return page;
     },

@@ -13,7 +13,12 @@ const EDITABLE = [
   'vegetarian',
 ];
 
-const READ = `SELECT id, email, ${selectList([...EDITABLE, 'isCoordinator', 'createdAt'])} FROM users WHERE id = $1`;
+const READ = `
+  SELECT users.id, email, ${selectList([...EDITABLE, 'employeeNo', 'unit', 'rejectReason', 'isCoordinator', 'createdAt'])},
+    CASE WHEN status IS NULL THEN 'general' ELSE 'worker' END AS "accountType",
+    coalesce(status, 'none') AS "workerStatus"
+  FROM users LEFT JOIN worker_requests ON user_id = users.id AND status <> 'withdrawn'
+  WHERE users.id = $1`;
 const WRITE = `UPDATE users SET ${setList(EDITABLE, 2)} WHERE id = $1`;
 
 export async function readProfile(db, userId) {

@@ -79,6 +79,14 @@ export function authContract(backend) {
     assert.equal(backend.lastCode('nobody@example.com'), undefined);
   });
 
+  test('a deleted account can’t sign in, and its address is free again', async () => {
+    const { email, api } = await join(backend);
+    await answered(204, api.delete('/account'));
+    await answered(401, api.get('/profile'));
+    await answered(401, guest.post('/auth/signin', { email, password: PASSWORD }));
+    await answered(201, guest.post('/auth/signup', signUpDetails({ email })));
+  });
+
   test('signing out ends that session only', async () => {
     const { email, api } = await join(backend);
     const { token } = await answered(200, guest.post('/auth/signin', { email, password: PASSWORD }));

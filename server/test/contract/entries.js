@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { answered, join, refusedAt } from '../support/client.js';
-import { aMetric, anActivity, aRoute, SAMPLES } from '../support/rows.js';
+import { aMetric, aMood, anActivity, aRoute, SAMPLES } from '../support/rows.js';
 
 const hoursAhead = (hours) => new Date(Date.now() + hours * 3_600_000).toISOString();
 
@@ -85,6 +85,17 @@ export function entriesContract(backend) {
     const edited = await answered(200, api.put(`/metrics/${stored.id}`, { weightKg: null, systolic: 125 }));
     assert.deepEqual(edited, { ...stored, weightKg: null, systolic: 125, seq: edited.seq });
     await refusedAt('diastolic', api.put(`/metrics/${stored.id}`, { systolic: 75 }));
+  });
+
+  test('a mood is scored by the server, from seven whole numbers from 0 to 3', async () => {
+    const { api } = await join(backend);
+    const claimed = aMood({ answers: [2, 2, 2, 2, 2, 2, 2], score: 0, band: 'good', selfHarmFlag: false });
+    const { score, band, selfHarmFlag } = await answered(201, api.post('/moods', claimed));
+    assert.deepEqual([score, band, selfHarmFlag], [14, 'moderate', true]);
+    const six = [0, 0, 0, 0, 0, 0];
+    for (const answers of [six, [...six, 0, 0], '0000000', ...[4, -1, 1.5, '1', null].map((last) => [...six, last])]) {
+      await refusedAt('answers', api.post('/moods', aMood({ answers })));
+    }
   });
 
   test('a six-hour ride at full precision uploads and opens', async () => {

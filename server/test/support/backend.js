@@ -52,7 +52,7 @@ export async function startBackend(moreSettings) {
     mailbox,
     sql,
     lastCode: mailbox.lastCode,
-    makeCoordinator: (email) => sql('UPDATE users SET is_coordinator = true WHERE email = $1', [email]),
+    makeCoordinator: (email) => runProgram(['commands/coordinator.js', 'grant', email], settings),
     async stop() {
       await Promise.all([server.stop(), mailbox.stop()]);
       await dropDatabase(databaseUrl);

@@ -38,3 +38,11 @@ export async function join(backend, changes) {
   const { token, userId } = await answered(200, guest.post('/auth/signin', { email, password }));
   return { email, token, userId, api: clientOf(backend, token) };
 }
+
+export const WORKER = { accountType: 'worker', employeeNo: '012345', unit: 'Depot' };
+
+export async function joinAsCoordinator(backend) {
+  const coordinator = await join(backend, WORKER);
+  await backend.makeCoordinator(coordinator.email);
+  return coordinator;
+}

@@ -29,8 +29,23 @@ export const anActivity = (changes) => ({
   ...changes,
 });
 
+export const aMood = (changes) => ({
+  id: randomUUID(),
+  takenAt: '2026-03-20T20:00:00.000Z',
+  answers: [1, 0, 2, 1, 0, 1, 0],
+  ...changes,
+});
+
+export const anArticle = (changes) => ({
+  title: 'Take the stairs',
+  category: 'exercise',
+  body: 'One flight is a start.',
+  ...changes,
+});
+
 /** For each synced collection, a valid row and a valid edit. */
 export const SAMPLES = {
   metrics: { row: aMetric, edit: { weightKg: 71.5 } },
   activities: { row: anActivity, edit: { type: 'run' } },
+  moods: { row: aMood, edit: { answers: [3, 3, 3, 3, 3, 3, 3] } },
 };
