@@ -6,18 +6,36 @@ import { PageGuard } from './components/layout/PageGuard/index.js';
 import { TabBar } from './components/layout/TabBar/index.js';
 import { RecordingStrip } from './components/tracking/RecordingStrip/index.js';
 import { colors } from './constants/theme.js';
+import { Article } from './pages/Article/index.js';
+import { Articles } from './pages/Articles/index.js';
 import { Cautions } from './pages/Cautions/index.js';
+import { DeleteAccount } from './pages/DeleteAccount/index.js';
+import { EditArticle } from './pages/EditArticle/index.js';
+import { EditGoal } from './pages/EditGoal/index.js';
+import { EditProfile } from './pages/EditProfile/index.js';
 import { Exercise } from './pages/Exercise/index.js';
 import { ExerciseDetail } from './pages/ExerciseDetail/index.js';
 import { FirstSync } from './pages/FirstSync/index.js';
 import { ForgotPassword } from './pages/ForgotPassword/index.js';
 import { HealthData } from './pages/HealthData/index.js';
 import { HealthEntry } from './pages/HealthEntry/index.js';
+import { HelpCountry } from './pages/HelpCountry/index.js';
 import { History } from './pages/History/index.js';
 import { HistoryDetail } from './pages/HistoryDetail/index.js';
 import { Home } from './pages/Home/index.js';
+import { Learn } from './pages/Learn/index.js';
+import { Mood } from './pages/Mood/index.js';
+import { MoodAnswers } from './pages/MoodAnswers/index.js';
+import { MoodCheck } from './pages/MoodCheck/index.js';
+import { MoodGuide } from './pages/MoodGuide/index.js';
+import { MoodIntro } from './pages/MoodIntro/index.js';
+import { MoodResult } from './pages/MoodResult/index.js';
+import { MoodSupport } from './pages/MoodSupport/index.js';
+import { Nutrition } from './pages/Nutrition/index.js';
 import { Onboarding } from './pages/Onboarding/index.js';
+import { Privacy } from './pages/Privacy/index.js';
 import { Profile } from './pages/Profile/index.js';
+import { Requests } from './pages/Requests/index.js';
 import { ResetPassword } from './pages/ResetPassword/index.js';
 import { SignIn } from './pages/SignIn/index.js';
 import { SignUp } from './pages/SignUp/index.js';
@@ -32,6 +50,8 @@ const TABS = {
   Home: { page: Home, icon: 'home-variant' },
   Exercise: { page: Exercise, icon: 'heart-pulse' },
   Track: { page: Track, icon: 'map-marker-path', isCentre: true },
+  Nutrition: { page: Nutrition, icon: 'food-apple' },
+  Mood: { page: Mood, icon: 'head-heart' },
 };
 
 /** The pages of each stage of signing in. A stage opens on its first. */
@@ -47,9 +67,25 @@ const PAGES = {
     Sources,
     History,
     HistoryDetail,
-    Profile,
     HealthData,
     HealthEntry,
+    EditGoal,
+    MoodIntro,
+    MoodCheck,
+    MoodSupport,
+    HelpCountry,
+    MoodResult,
+    MoodGuide,
+    MoodAnswers,
+    Learn,
+    Article,
+    Profile,
+    EditProfile,
+    Privacy,
+    DeleteAccount,
+    Requests,
+    Articles,
+    EditArticle,
   },
 };
 

@@ -44,8 +44,17 @@ function activityOn(day) {
   });
 }
 
+function moodOn(day) {
+  const answerTo = (question) => Math.max(0, roundTo(0.5 + Math.min(day, 150) / 120 + 0.8 * wobble(day + question)));
+  return {
+    id: randomUUID(),
+    takenAt: daysAgo(day, 20).toISOString(),
+    answers: [...[1, 2, 3, 4, 5, 6].map(answerTo), 0],
+  };
+}
+
 /** Made-up entries for the `days` before today, by collection. */
 export function sampleHistory(days) {
   const every = (step) => Array.from({ length: Math.ceil(days / step) }, (_, index) => 1 + index * step).reverse();
-  return { metrics: every(4).map(metricOn), activities: every(3).map(activityOn) };
+  return { metrics: every(4).map(metricOn), activities: every(3).map(activityOn), moods: every(14).map(moodOn) };
 }

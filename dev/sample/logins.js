@@ -9,6 +9,33 @@ export const LOGINS = [
     historyDays: 150,
   },
   {
+    about: 'a coordinator',
+    account: {
+      email: 'coordinator@example.com',
+      name: 'Carlos Mendes',
+      birthDate: '1981-11-04',
+      accountType: 'worker',
+      employeeNo: '004217',
+      unit: 'People and Safety',
+    },
+    profile: { sex: 'male', heightCm: 178, activityLevel: 'moderate' },
+    historyDays: 12,
+    isCoordinator: true,
+  },
+  {
+    about: 'a worker awaiting approval',
+    account: {
+      email: 'worker@example.com',
+      name: 'Wen Li',
+      birthDate: '1990-05-17',
+      accountType: 'worker',
+      employeeNo: '208841',
+      unit: 'Logistics',
+    },
+    profile: { sex: 'female', heightCm: 168, activityLevel: 'sedentary', conditions: ['diabetes'] },
+    historyDays: 5,
+  },
+  {
     about: 'opens on the health form',
     account: { email: 'new@example.com', name: 'Noor Haddad', birthDate: '1994-07-21' },
   },

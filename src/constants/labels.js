@@ -34,3 +34,13 @@ export const BMI_CATEGORIES = {
 };
 
 export const PASSWORD_HINT = 'At least 8 characters, with a letter and a digit.';
+
+export const MACROS = { proteinG: 'Protein', fatG: 'Fat', carbsG: 'Carbohydrate' };
+
+export const CATEGORY_CHOICES = {
+  exercise: { label: 'Exercise' },
+  nutrition: { label: 'Nutrition' },
+  mental: { label: 'Mind' },
+  sleep: { label: 'Sleep' },
+  general: { label: 'General' },
+};

@@ -60,6 +60,7 @@ export const type = {
   value: { fontSize: 19, fontWeight: '700', color: colors.figure, fontVariant: ['tabular-nums'] },
   title: { fontSize: 17, fontWeight: '800', color: colors.control },
   strong: { fontSize: 15, lineHeight: 20, fontWeight: '700', color: colors.control },
+  reading: { fontSize: 16, lineHeight: 24, color: colors.control },
   copy: { fontSize: 14, lineHeight: 20, color: colors.copy },
   label: { fontSize: 13, lineHeight: 18, fontWeight: '700', color: colors.control },
   subtitle: { fontSize: 13, lineHeight: 18, color: colors.copy },

@@ -5,6 +5,7 @@ import { prepareStorage } from './storage/format.js';
 import { openUser } from './user.js';
 
 const SESSION_ENDED = 'Your session has ended. Sign in again, and anything unsent will upload.';
+const DELETED = 'Your account and its data have been deleted.';
 
 /** Who is signed in. `state.user` is their services, or null. */
 export function createAccount(device, locationAccess) {
@@ -15,12 +16,9 @@ export function createAccount(device, locationAccess) {
   let unconfirmed = null;
 
   async function enter(signIn) {
-    const user = await openUser({
-      ...signIn,
-      device,
-      locationAccess,
-      onUnauthorized: () => leave(user, SESSION_ENDED),
-    });
+    // After a deletion whose reply was lost, the 401 is its answer.
+    const onUnauthorized = () => leave(user, user.deletion.isInDoubt() ? DELETED : SESSION_ENDED);
+    const user = await openUser({ ...signIn, device, locationAccess, onUnauthorized });
     state.setState({ user, notice: null });
     return user;
   }
@@ -29,6 +27,7 @@ export function createAccount(device, locationAccess) {
     mutex.runExclusive(async () => {
       if (state.getState().user !== user) return;
       await user.close();
+      if (notice === DELETED) await user.deletion.wipePhone();
       await device.secret.remove();
       state.setState({ user: null, notice });
     });
@@ -84,6 +83,16 @@ export function createAccount(device, locationAccess) {
     async resetPassword({ email, code, password }) {
       await api.reset({ email, code, password });
       await signIn({ email, password });
+    },
+
+    async deleteAccount() {
+      const { user } = state.getState();
+      await user.deletion.request().catch((error) => {
+        // If only the reply was lost, a refresh meets the 401 that says so.
+        user.records.refresh();
+        throw error;
+      });
+      await leave(user, DELETED);
     },
 
     signOut() {

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { unlessFull } from './storage/shelf.js';
 
-const DEFAULTS = { warnedTypes: [], helpCountry: null };
+const DEFAULTS = { warnedTypes: [], helpCountry: null, mealChoices: {} };
 
 /** Small choices that stay on this phone. */
 export async function openPreferences(shelf) {

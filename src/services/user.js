@@ -1,4 +1,6 @@
 import { createUserApi } from '../api/index.js';
+import { openArticles } from './articles.js';
+import { openDeletion } from './deletion.js';
 import { openPreferences } from './preferences.js';
 import { openRecording } from './recording.js';
 import { sweepChunks } from './storage/longList.js';
@@ -18,13 +20,19 @@ export async function openUser({ device, locationAccess, userId, token, onUnauth
   const cacheShelf = createShelf({ ...device.storage, set }).within(`user/${userId}/cache`);
 
   await sweepChunks(shelf);
-  const records = await openRecords({ api, cacheShelf, outboxShelf: shelf.within('outbox'), signal });
+  const deletion = await openDeletion({ api, shelf });
+  const articles = await openArticles({ api, shelf: cacheShelf.within('articles') });
+  const alsoFetch = () => deletion.settle().then(articles.fetch);
+  const records = await openRecords({ api, cacheShelf, outboxShelf: shelf.within('outbox'), signal, alsoFetch });
   const recording = await openRecording({ device, shelf, records, locationAccess, signal });
 
   return {
     id: userId,
     records,
     recording,
+    articles,
+    deletion,
+    requests: { read: api.readRequests, decide: api.decideRequest },
     preferences: await openPreferences(cacheShelf),
 
     /** Ends the session on the server, if it can be reached. Otherwise the session lapses unused. */

@@ -22,3 +22,6 @@ export function useRule(rule) {
   const now = useNow();
   return useMemo(() => rule(records, now), [rule, records, now]);
 }
+
+/** Why the last refresh failed, unless another is under way. */
+export const useRefreshProblem = () => useRecords((state) => (state.refreshing ? null : state.problem));

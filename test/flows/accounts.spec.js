@@ -1,34 +1,14 @@
 import { addPerson } from './support/driver.js';
 import { expect, test } from './support/fixtures.js';
 
-const DETAILS = { Name: 'Ann Walker', Password: 'walking12', Day: 2, Month: 3, Year: 1964 };
-
-async function fillSignUp(app, email) {
-  await app.open();
+test('check 1: a general account is usable at once', async ({ app }) => {
+  await app.fillSignUp(' Ann@Example.com ');
   await app.tap('Create account');
-  await app.fill({ ...DETAILS, 'E-mail': email });
-}
-
-async function confirmAddress(app, site, email) {
-  await expect(app.heading('Check your e-mail')).toBeVisible();
-  await app.fill({ Code: site.lastCode(email) });
-  await app.tap('Confirm and sign in');
-}
-
-async function fillOnboarding(app) {
-  await app.choose('Female');
-  await app.fill({ 'Height (cm)': ' 165 ', 'Weight (kg)': '68,4' });
-  await app.choose(/^Light/);
-}
-
-test('check 1: a general account is usable at once', async ({ app, site }) => {
-  await fillSignUp(app, ' Ann@Example.com ');
-  await app.tap('Create account');
-  await confirmAddress(app, site, 'ann@example.com');
+  await app.confirmAddress('ann@example.com');
 
   await expect(app.heading('Your health profile')).toBeVisible();
   await expect(app.input('Year')).toHaveValue('1964');
-  await fillOnboarding(app);
+  await app.fillOnboarding();
   await app.tap('Save and continue');
 
   await expect(app.picture('BMI 25.1')).toBeVisible();
@@ -40,10 +20,10 @@ test('onboarding refuses an unsafe goal at its field, and keeps what was typed t
   app,
   site,
 }) => {
-  await fillSignUp(app, 'goal@example.com');
+  await app.fillSignUp('goal@example.com');
   await app.tap('Create account');
-  await confirmAddress(app, site, 'goal@example.com');
-  await fillOnboarding(app);
+  await app.confirmAddress('goal@example.com');
+  await app.fillOnboarding();
   await app.choose('Imperial');
   await app.choose('Lose');
   await app.fill({ 'Height (ft)': 5, 'Height (in)': 5, 'Weight (lb)': 163, 'Target weight (lb)': 100 });
@@ -64,21 +44,21 @@ test('onboarding refuses an unsafe goal at its field, and keeps what was typed t
 
 test('a used address is refused at its field, and nothing typed is lost', async ({ app, site }) => {
   const { email } = await addPerson(site);
-  await fillSignUp(app, email.toUpperCase());
+  await app.fillSignUp(email.toUpperCase());
   await app.tap('Create account');
   await expect(app.group('E-mail')).toContainText('Account exists, sign in instead.');
   await expect(app.input('Name')).toHaveValue('Ann Walker');
 });
 
-test('signing in unconfirmed leads to the code, which can be sent again', async ({ app, site }) => {
-  await fillSignUp(app, 'late@example.com');
+test('signing in unconfirmed leads to the code, which can be sent again', async ({ app }) => {
+  await app.fillSignUp('late@example.com');
   await app.tap('Create account');
   await expect(app.heading('Check your e-mail')).toBeVisible();
   await app.open();
-  await app.signIn('late@example.com', DETAILS.Password);
+  await app.signIn('late@example.com');
   await app.tap('Resend code');
   await expect(app.text('A new code is on its way.')).toBeVisible();
-  await confirmAddress(app, site, 'late@example.com');
+  await app.confirmAddress('late@example.com');
   await expect(app.heading('Your health profile')).toBeVisible();
 });
 

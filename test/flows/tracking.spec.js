@@ -80,7 +80,7 @@ test('a session shows on every tab, survives a crash, and leaves out its pause',
   await app.openAs();
   await app.startTracking();
   await app.travel(240, 1.25);
-  for (const tab of ['Home', 'Exercise']) {
+  for (const tab of ['Home', 'Exercise', 'Nutrition', 'Mood']) {
     await app.openTab(tab);
     await expect(app.button(/^Recording your walk/)).toBeVisible();
   }

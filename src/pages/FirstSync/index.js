@@ -1,11 +1,11 @@
 import { GuestPage } from '../../components/account/GuestPage/index.js';
 import { SignOutButton } from '../../components/account/SignOutButton/index.js';
 import { LoadState } from '../../components/index.js';
-import { useRecordActions, useRecords } from '../../stores/records.js';
+import { useRecordActions, useRefreshProblem } from '../../stores/records.js';
 
 export function FirstSync() {
   const { refresh } = useRecordActions();
-  const problem = useRecords((state) => (state.refreshing ? null : state.problem));
+  const problem = useRefreshProblem();
   return (
     <GuestPage title="Wendwell" emblemSize={96}>
       <LoadState what="your records" error={problem} onRetry={refresh} />

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { format } from 'date-fns/format';
+import { WorkerBadge } from '../../components/account/WorkerBadge/index.js';
 import { IconButton, Inline, Stack, Text } from '../../components/index.js';
 import { RefreshButton } from '../../components/sync/RefreshButton/index.js';
 import { useNow } from '../../hooks/useNow.js';
@@ -15,6 +16,7 @@ export function Greeting() {
       <Stack gap="xs" fill>
         <Text variant="greeting" role="heading" numberOfLines={2}>{`Hello, ${profile.name}`}</Text>
         <Text variant="subtitle">{format(now, 'EEEE d MMMM')}</Text>
+        <WorkerBadge />
       </Stack>
       <RefreshButton variant="bare" />
       <IconButton variant="round" icon="account" label="Profile" onPress={() => navigation.navigate('Profile')} />

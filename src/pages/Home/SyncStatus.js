@@ -3,7 +3,7 @@ import { Banner } from '../../components/index.js';
 import { useRecords } from '../../stores/records.js';
 import { plural } from '../../utils/format.js';
 
-const ENTRY_PAGES = { metrics: 'HealthEntry', activities: 'HistoryDetail' };
+const ENTRY_PAGES = { metrics: 'HealthEntry', activities: 'HistoryDetail', moods: 'MoodAnswers' };
 
 export function SyncStatus() {
   const navigation = useNavigation();

@@ -6,6 +6,8 @@ import { useRule } from '../../stores/records.js';
 import { BmiCard } from './BmiCard.js';
 import { Greeting } from './Greeting.js';
 import { LastActivity } from './LastActivity.js';
+import { LastMood } from './LastMood.js';
+import { RejectionNotice } from './RejectionNotice.js';
 import { SyncStatus } from './SyncStatus.js';
 
 export function Home({ navigation }) {
@@ -14,18 +16,32 @@ export function Home({ navigation }) {
     <Page>
       <Greeting />
       <ReadinessAlerts alerts={advice.alerts} />
+      <RejectionNotice />
       <SyncStatus />
       <Columns least={150}>
         <Button icon="play" label="Start activity" onPress={() => navigation.navigate('Track')} />
+        <Button
+          variant="outline"
+          icon="head-heart-outline"
+          label="Mood check"
+          onPress={() => navigation.navigate('MoodIntro')}
+        />
       </Columns>
       <BmiCard />
       <WeekCard advice={advice} tellsReadiness />
       <LastActivity />
+      <LastMood />
       <Row
         icon="clipboard-pulse-outline"
         title="Health data"
         caption="Weight, blood pressure and blood sugar"
         onPress={() => navigation.navigate('HealthData')}
+      />
+      <Row
+        icon="book-open-page-variant-outline"
+        title="Learn"
+        caption="Short reads for daily habits"
+        onPress={() => navigation.navigate('Learn')}
       />
     </Page>
   );

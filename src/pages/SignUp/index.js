@@ -1,4 +1,5 @@
 import { signUpSchema } from '@wendwell/core';
+import { AccountTypeFields } from '../../components/account/AccountTypeFields/index.js';
 import { GuestForm } from '../../components/account/GuestForm/index.js';
 import { DateField, LeaveGuard, TextField } from '../../components/index.js';
 import { PASSWORD_HINT } from '../../constants/labels.js';
@@ -10,7 +11,15 @@ export function SignUp({ navigation }) {
   const { clock } = useDevice();
   const form = useSchemaForm({
     schema: signUpSchema(clock),
-    defaultValues: { name: '', email: '', password: '', birthDate: '', accountType: 'general' },
+    defaultValues: {
+      name: '',
+      email: '',
+      password: '',
+      birthDate: '',
+      accountType: 'general',
+      employeeNo: '',
+      unit: '',
+    },
     save: useAccountActions().signUp,
     onDone: ({ mailSent, message }, { email }) =>
       navigation.navigate('Verify', { email, mailProblem: mailSent ? null : message }),
@@ -34,6 +43,7 @@ export function SignUp({ navigation }) {
       />
       <TextField name="password" label="Password" kind="newPassword" hint={PASSWORD_HINT} />
       <DateField name="birthDate" label="Birth date" hint="Wendwell is for people aged 18 and over." />
+      <AccountTypeFields />
       <LeaveGuard active={form.formState.isDirty && !form.isSaved} />
     </GuestForm>
   );

@@ -20,8 +20,8 @@ export function createShelf(storage, prefix = '') {
       storage.set(prefix + key, JSON.stringify(value)).catch(() => Promise.reject(new StorageFullError())),
     within: (name) => createShelf(storage, `${prefix}${name}/`),
     /** In key order, which takes a long list's record before its chunks. */
-    async clear() {
-      for (const key of (await keys()).sort()) await remove(key);
+    async clear({ except } = {}) {
+      for (const key of (await keys()).sort()) if (key !== except) await remove(key);
     },
   };
 }

@@ -4,13 +4,13 @@ import { openProfile } from './profile.js';
 import { createRounds } from './rounds.js';
 
 /** One user's records: `state` holds what is stored, and the network only changes what is stored. */
-export async function openRecords({ api, cacheShelf, outboxShelf, signal }) {
+export async function openRecords({ api, cacheShelf, outboxShelf, signal, alsoFetch }) {
   const state = createStore(() => ({ refreshing: false, problem: null }));
   const entries = await openEntries({ api, cacheShelf, outboxShelf, state });
   const profile = await openProfile({ api, cacheShelf, state });
 
   // The profile comes last. Pages wait for it, so a new phone gives no advice from half of the readings.
-  const fetch = () => entries.fetchChanges().then(profile.fetch);
+  const fetch = () => entries.fetchChanges().then(profile.fetch).then(alsoFetch);
   const rounds = createRounds({ send: entries.sendOutbox, fetch, state, signal });
 
   const thenSend =

@@ -50,6 +50,24 @@ export function driverOf(page, site) {
     travel: (seconds, speedMps) => page.evaluate((args) => window.standIns.travel(...args), [seconds, speedMps]),
     skip: (seconds) => page.evaluate((ms) => window.standIns.skip(ms), seconds * 1000),
 
+    async fillSignUp(email) {
+      await app.open();
+      await app.tap('Create account');
+      await app.fill({ Name: 'Ann Walker', 'E-mail': email, Password: PASSWORD, Day: 2, Month: 3, Year: 1964 });
+    },
+
+    async confirmAddress(email) {
+      await app.heading('Check your e-mail').waitFor();
+      await app.fill({ Code: site.lastCode(email) });
+      await app.tap('Confirm and sign in');
+    },
+
+    async fillOnboarding() {
+      await app.choose('Female');
+      await app.fill({ 'Height (cm)': ' 165 ', 'Weight (kg)': '68,4' });
+      await app.choose(/^Light/);
+    },
+
     async signIn(email, password = PASSWORD) {
       await app.tap('Sign in');
       await app.fill({ 'E-mail': email, Password: password });
@@ -63,6 +81,14 @@ export function driverOf(page, site) {
       await app.signIn(login.email);
       await app.button('Start activity').waitFor();
       return login;
+    },
+
+    /** Answers the mood questions, and stops short of Finish. */
+    async answer(answers) {
+      for (const [index, answer] of answers.entries()) {
+        if (index > 0) await app.tap('Next');
+        await page.getByRole('radio').nth(answer).click();
+      }
     },
 
     /** Starts a session in which only `travel` moves. */

@@ -1,4 +1,4 @@
-import { Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { Button } from '../Button/index.js';
 import { Text } from '../Text/index.js';
 import { styles } from './styles.js';
@@ -7,9 +7,9 @@ import { styles } from './styles.js';
 export function Dialog({ title, message, confirm, cancel, children }) {
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={cancel.onPress}>
-      <View style={styles.scrim}>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={styles.card}>
-          <ScrollView contentContainerStyle={styles.content}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <Text variant="header" role="heading" aria-level={2}>
               {title}
             </Text>
@@ -19,7 +19,7 @@ export function Dialog({ title, message, confirm, cancel, children }) {
             <Button variant="ghost" label="Cancel" {...cancel} />
           </ScrollView>
         </View>
-      </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }

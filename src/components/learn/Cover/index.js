@@ -1,0 +1,17 @@
+import { useState } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { Scene } from '../../pictures/Scene/index.js';
+import { styles } from './styles.js';
+
+/** An article's cover. Our picture for its category shows until, and unless, its own has loaded. */
+export function Cover({ article: { category, coverUrl }, small }) {
+  const [loadedUrl, setLoadedUrl] = useState();
+  return (
+    <View aria-hidden style={[styles.cover, small && styles.small]}>
+      {loadedUrl !== coverUrl && <Scene name={category} style={small && styles.small} />}
+      {coverUrl && (
+        <Image source={{ uri: coverUrl }} onLoad={() => setLoadedUrl(coverUrl)} style={StyleSheet.absoluteFill} />
+      )}
+    </View>
+  );
+}
