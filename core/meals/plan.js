@@ -12,11 +12,13 @@ const NUTRIENTS = ['kcal', 'proteinG', 'fatG', 'carbsG', 'sodiumMg'];
 /** How many of a slot's most fitting dishes one search looks at. */
 const SHORTLIST = 7;
 
+const closestFirst = (dishes) => [...dishes].sort((a, b) => a.lopsidedness - b.lopsidedness);
+
+/** The two closest to the targets lead, so that matters of taste can't crowd out the only dishes that fit. */
+const bestFirst = (dishes) => [...new Set([...closestFirst(dishes).slice(0, 2), ...[...dishes].sort(byCost)])];
+
 /** Today's rota comes first. Only where it misses a target does variety give way to the closest dishes of all. */
-const ATTEMPTS = [
-  (menu) => menu.filter((dish) => dish.isOnRota).sort(byCost),
-  (menu) => [...menu].sort((a, b) => a.lopsidedness - b.lopsidedness),
-];
+const ATTEMPTS = [(menu) => bestFirst(menu.filter((dish) => dish.isOnRota)), closestFirst];
 
 function chooseDishes(menus, search) {
   let chosen = null;
