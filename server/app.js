@@ -34,6 +34,10 @@ export function buildApp(settings, clock = SYSTEM_CLOCK) {
     'db',
     openDatabase(settings.DATABASE_URL, (err) => app.log.warn({ err }, 'A database connection was lost')),
   );
+  // Otherwise a connection whose request ends during shutdown would stay open, and hold it up.
+  app.addHook('preClose', async () => {
+    app.server.keepAliveTimeout = 1;
+  });
   app.addHook('onClose', () => app.db.pool.end());
 
   app.setValidatorCompiler(validatorCompiler);

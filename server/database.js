@@ -25,6 +25,7 @@ export function openDatabase(connectionString, onIdleError) {
   const pool = new pg.Pool({
     connectionString,
     types,
+    application_name: 'wendwell',
     connectionTimeoutMillis: 10_000,
     query_timeout: 30_000,
     keepAlive: true,

@@ -36,7 +36,7 @@ export async function join(backend, changes) {
   await answered(201, guest.post('/auth/signup', details));
   await answered(200, guest.post('/auth/verify', { email, code: backend.lastCode(email) }));
   const { token, userId } = await answered(200, guest.post('/auth/signin', { email, password }));
-  return { email, token, userId, api: clientOf(backend, token) };
+  return { email, password, token, userId, api: clientOf(backend, token) };
 }
 
 export const WORKER = { accountType: 'worker', employeeNo: '012345', unit: 'Depot' };

@@ -1,0 +1,138 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { setTimeout } from 'node:timers/promises';
+import { startBackend, startServer } from './support/backend.js';
+import { answered, clientOf, join, signUpDetails } from './support/client.js';
+import { aMetric, anActivity, aRoute } from './support/rows.js';
+
+const backend = await startBackend();
+after(backend.stop);
+
+const idsOf = (rows) => rows.map(({ id }) => id).sort();
+
+async function anotherServer(context) {
+  const server = await startServer(backend.settings);
+  context.after(() => server.stop());
+  return server;
+}
+
+/** Uploads 40 routes at once, and causes `fault` as the fifth is acknowledged. */
+async function uploadThrough(api, fault) {
+  const rows = Array.from({ length: 40 }, () => anActivity({ route: aRoute(1000) }));
+  const acknowledged = [];
+  async function upload(row) {
+    const reply = await api.post('/activities', row).catch(() => null);
+    assert.ok(!reply || reply.status === 201 || reply.status >= 500, 'An outage must not look like a refusal');
+    if (reply?.status === 201 && acknowledged.push(row) === 5) await fault();
+  }
+  await Promise.all(rows.map(upload));
+  return { rows, acknowledged };
+}
+
+async function assertRecovers(api, { rows, acknowledged }) {
+  const stored = async () => idsOf((await answered(200, api.get('/activities'))).items);
+  const survivors = await stored();
+  assert.ok(acknowledged.length < rows.length, 'The fault must hit an upload');
+  assert.ok(acknowledged.every(({ id }) => survivors.includes(id)));
+  for (const row of rows) await api.post('/activities', row);
+  assert.deepEqual(await stored(), idsOf(rows));
+}
+
+/** Locks the users table for a second, and resolves once a request is waiting on it. */
+async function holdUpARequest(start = () => {}) {
+  const isWaiting = async (type) =>
+    (
+      await backend.sql('SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = $1', [
+        type,
+      ])
+    ).length > 0;
+  backend.sql('BEGIN; LOCK users; SELECT pg_sleep(1); COMMIT');
+  while (!(await isWaiting('Timeout'))) await setTimeout(5);
+  start();
+  while (!(await isWaiting('Lock'))) await setTimeout(5);
+}
+
+test('a server killed during uploads has every acknowledged one, once', async (context) => {
+  const { token } = await join(backend);
+  const victim = await anotherServer(context);
+  const uploads = await uploadThrough(clientOf(victim, token), victim.stop);
+  await assertRecovers(clientOf(await anotherServer(context), token), uploads);
+});
+
+test('a server whose database connections are cut recovers unaided', { timeout: 60_000 }, async () => {
+  const { api } = await join(backend);
+  const [acknowledged, caught] = [anActivity(), anActivity()];
+  await answered(201, api.post('/activities', acknowledged));
+
+  let underWay;
+  await holdUpARequest(() => (underWay = Promise.all([api.post('/activities', caught), api.put('/profile', {})])));
+  await backend.sql(
+    `SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = current_database() AND application_name = 'wendwell'`,
+  );
+  const statuses = (await underWay).map(({ status }) => status);
+  assert.ok(statuses.includes(500) && !statuses.includes(401), String(statuses));
+  await assertRecovers(api, { rows: [acknowledged, caught], acknowledged: [acknowledged] });
+  await answered(200, api.get('/health'));
+});
+
+test('SIGTERM lets the requests under way finish', { timeout: 20_000 }, async (context) => {
+  const { token } = await join(backend);
+  const server = await anotherServer(context);
+  let underWay;
+  await holdUpARequest(() => (underWay = clientOf(server, token).post('/metrics', aMetric())));
+  assert.equal(await server.stop('SIGTERM'), 0);
+  await answered(201, underWay);
+});
+
+for (const mode of ['down', 'hanging']) {
+  // The app gives up after 15 s.
+  test(`with SMTP ${mode}, sign-up says so in time, and Resend works later`, { timeout: 14_000 }, async () => {
+    const guest = clientOf(backend);
+    const details = signUpDetails();
+    const { email } = details;
+    backend.mailbox.mode = mode;
+    const { mailSent, message } = await answered(201, guest.post('/auth/signup', details));
+    assert.equal(mailSent, false);
+    assert.match(message, /couldn’t send the e-mail/);
+    if (mode === 'down')
+      for (let tries = 0; tries < 6; tries += 1) await answered(503, guest.post('/auth/resend', { email }));
+
+    backend.mailbox.mode = 'up';
+    await answered(200, guest.post('/auth/resend', { email }));
+    await answered(200, guest.post('/auth/verify', { email, code: backend.lastCode(email) }));
+  });
+}
+
+test('a reader who follows the cursor misses none of many writes at once', async () => {
+  const { api } = await join(backend);
+  const rows = Array.from({ length: 200 }, () => aMetric());
+  let written = false;
+  const writers = [0, 1, 2, 3].map(async (writer) => {
+    for (const row of rows.slice(writer * 50, writer * 50 + 50)) await api.post('/metrics', row);
+  });
+  Promise.all(writers).then(() => (written = true));
+
+  const seen = [];
+  for (let cursor = 0, isLast = false; !isLast;) {
+    isLast = written;
+    const page = await answered(200, api.get('/metrics', { params: { cursor } }));
+    seen.push(...page.items);
+    cursor = page.cursor;
+  }
+  assert.deepEqual(idsOf(seen), idsOf(rows));
+});
+
+test('two servers start together on an empty database, and share codes, sessions and limits', async (context) => {
+  const tables = await backend.sql(`SELECT tablename FROM pg_tables WHERE schemaname = 'public'`);
+  await backend.sql(`DROP TABLE ${tables.map(({ tablename }) => tablename)}`);
+  const [one, two] = await Promise.all([anotherServer(context), anotherServer(context)]);
+  const details = signUpDetails();
+  const { email, password } = details;
+  await answered(201, clientOf(one).post('/auth/signup', details));
+  await answered(200, clientOf(two).post('/auth/verify', { email, code: backend.lastCode(email) }));
+  const { token } = await answered(200, clientOf(one).post('/auth/signin', { email, password }));
+  await answered(200, clientOf(two, token).get('/profile'));
+  for (let tries = 0; tries < 10; tries += 1)
+    await clientOf(one).post('/auth/signin', { email, password: 'a guess 123' });
+  await answered(429, clientOf(two).post('/auth/signin', { email, password }));
+});
