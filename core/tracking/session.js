@@ -42,12 +42,8 @@ export function changeStatus(session, status, now) {
 
 export function recordFixes(session, fixes) {
   if (session.status !== 'recording') return [];
-  const deadline = deadlineOf(session);
-  const points = takeFixes(
-    session.odometer,
-    fixes.filter(({ t }) => t >= session.changedAt && t <= deadline),
-  );
-  return fixes.some(({ t }) => t >= deadline) ? [...points, ...changeStatus(session, 'stopped', deadline)] : points;
+  const isInStretch = ({ t }) => t >= session.changedAt && t <= deadlineOf(session);
+  return takeFixes(session.odometer, fixes.filter(isInStretch));
 }
 
 export const activityKcal = (type, weightKg, movingSec) =>

@@ -19,6 +19,9 @@ const WATCH_MS = 5000;
 const SILENCE_ON_OPENING_MS = 30_000;
 const SILENCE_BEFORE_FIX_MS = 30 * 60_000;
 
+// Fixes from the future would make every true one after them look old.
+const WILDEST_CLOCK_MS = 15 * 60_000;
+
 const NO_SESSION = { session: null, outline: [], lastFix: null, storageFull: false };
 
 /** The session under way. It lives outside the screens, and is stored after every batch of fixes. */
@@ -76,6 +79,8 @@ export async function openRecording({ device, shelf, records, locationAccess, si
     await stopListening();
   }
 
+  const stopIfOutOfTime = () => session && isOutOfTime(session, clock.now()) && halt('stopped');
+
   /** A session that was cut off is paused where it was last stored, and offered back. */
   async function pauseIfCutOff(time, allowedMs) {
     const since = silentSince;
@@ -94,7 +99,7 @@ export async function openRecording({ device, shelf, records, locationAccess, si
   const watch = inTurn(async () => {
     if (signal.aborted) return;
     await pauseIfCutOff(clock.now(), SILENCE_ON_OPENING_MS);
-    if (session && isOutOfTime(session, clock.now())) await halt('stopped');
+    await stopIfOutOfTime();
     // The phone keeps sending updates across restarts until it is told to stop.
     if (!isRecording()) await stopListening();
     watchLater();
@@ -130,10 +135,12 @@ export async function openRecording({ device, shelf, records, locationAccess, si
     }),
 
     takeFixes: inTurn(async (fixes) => {
-      if (fixes.length === 0) return;
-      const inOrder = [...fixes].sort((a, b) => a.t - b.t);
+      const now = +clock.now();
+      const inOrder = fixes.filter(({ t }) => t <= now + WILDEST_CLOCK_MS).sort((a, b) => a.t - b.t);
+      if (inOrder.length === 0) return;
       await pauseIfCutOff(inOrder[0].t, SILENCE_BEFORE_FIX_MS);
       if (isRecording()) await commit(recordFixes(session, inOrder), { lastFix: inOrder.at(-1) });
+      await stopIfOutOfTime();
       if (!isRecording()) await stopListening();
     }),
 

@@ -109,12 +109,12 @@ test('the live screen says why it is not counting', async ({ app }) => {
   const states = [
     [{}, 'Searching for GPS'],
     [{ source: 'loop', accuracyM: 60 }, 'Weak signal'],
-    [{ accuracyM: 6 }, 'Not moving'],
+    [{ accuracyM: 6, rate: 10 }, 'Not moving'],
     [{ permission: 'foreground' }, 'Tracking may pause if you close the app'],
     [{ permission: 'approximate' }, 'Precise location is off'],
     [{ permission: 'denied' }, 'Location permission is off'],
     [{ permission: 'always', servicesOn: false }, 'Location is switched off'],
-    [{ servicesOn: true, speedMps: 1.4, rate: 10 }, /^Recording$/],
+    [{ servicesOn: true, speedMps: 1.4 }, /^Recording$/],
   ];
   for (const [world, text] of states) {
     await app.setWorld(world);

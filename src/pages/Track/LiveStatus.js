@@ -2,6 +2,9 @@ import { Badge, Banner, Inline } from '../../components/index.js';
 import { useLocationAccess } from '../../stores/recording.js';
 import { useSignal } from './useSignal.js';
 
+// It takes a few steps to tell walking from GPS drift.
+const SETTING_OFF_MS = 8000;
+
 export function LiveStatus({ session, now }) {
   const { allowed } = useLocationAccess();
   const { label, tone, note, counts } = useSignal(now);
@@ -14,7 +17,7 @@ export function LiveStatus({ session, now }) {
     );
   }
 
-  const isStill = counts && session.odometer.speedMps === 0;
+  const isStill = counts && session.odometer.speedMps === 0 && now - session.changedAt > SETTING_OFF_MS;
   return (
     <>
       <Inline spread>

@@ -1,18 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Svg from 'react-native-svg';
 import { SCENES } from '../scenes/index.js';
 import { styles } from './styles.js';
 
-export const SCENE_NAMES = Object.keys(SCENES);
-
 /** A picture that fills its frame, cropped around its centre. Without a `label` it is decoration. */
 export function Scene({ name, label, style }) {
-  const Drawing = SCENES[name] ?? SCENES.general;
+  const Drawing = SCENES[name];
   const access = label ? { role: 'img', accessible: true, 'aria-label': label } : { 'aria-hidden': true };
-  // On a phone an aspect ratio overrules a given height, where a browser would ignore it.
-  const hasHeight = StyleSheet.flatten(style)?.height != null;
   return (
-    <View style={[styles.frame, !hasHeight && styles.uncropped, style]} {...access}>
+    <View style={[styles.frame, style]} {...access}>
       <Svg width="100%" height="100%" viewBox="0 0 320 200" preserveAspectRatio="xMidYMid slice" style={styles.canvas}>
         <Drawing />
       </Svg>
