@@ -49,7 +49,7 @@ import { useStage } from './stores/account.js';
 const TABS = {
   Home: { page: Home, icon: 'home-variant' },
   Exercise: { page: Exercise, icon: 'heart-pulse' },
-  Track: { page: Track, icon: 'map-marker-path', isCentre: true },
+  Track: { page: Track, icon: 'walk', isCentre: true },
   Nutrition: { page: Nutrition, icon: 'food-apple' },
   Mood: { page: Mood, icon: 'head-heart' },
 };

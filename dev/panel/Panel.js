@@ -121,8 +121,8 @@ export function Panel({ controls, settings }) {
   const minutesAhead = useStore(world, (state) => Math.round(state.clockAheadMs / 60_000));
   const lastOpened = useStore(world, (state) => state.lastOpened);
   return (
-    <>
-      <h2>Stand-ins</h2>
+    <details open={window.matchMedia('(min-width: 800px)').matches}>
+      <summary>Stand-ins</summary>
       {Object.entries(GROUPS).map(([legend, group]) => (
         <fieldset key={legend}>
           <legend>{legend}</legend>
@@ -148,6 +148,6 @@ export function Panel({ controls, settings }) {
           <pre>{settings.logins}</pre>
         </fieldset>
       )}
-    </>
+    </details>
   );
 }

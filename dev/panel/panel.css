@@ -1,13 +1,11 @@
 /* The body is the phone. Its transform keeps the app's dialogs inside it. */
 html {
-  overflow: auto;
+  overflow: hidden;
   background: #22213a;
 }
 
 html body {
-  position: relative;
   overflow: visible;
-  max-width: 430px;
   transform: translateZ(0);
 }
 
@@ -15,16 +13,38 @@ html body {
   overflow: hidden;
 }
 
+/* In a narrow window the panel folds into a tab on the right edge. */
 aside {
   position: absolute;
-  top: 100%;
-  box-sizing: border-box;
-  width: 100%;
-  padding: 8px 16px;
+  top: 0;
+  right: 0;
+  z-index: 10000;
+  max-width: 390px;
+  max-height: 100vh;
+  overflow: auto;
   color: #efeff5;
   font:
     13px/1.4 system-ui,
     sans-serif;
+}
+
+aside details {
+  background: #22213a;
+}
+
+aside details[open] {
+  padding: 8px 16px;
+}
+
+aside summary {
+  padding: 6px 0;
+  font-weight: bold;
+  cursor: pointer;
+}
+
+aside details:not([open]) summary {
+  font-size: 10px;
+  writing-mode: vertical-rl;
 }
 
 aside fieldset {
@@ -46,7 +66,7 @@ aside select {
   width: 150px;
 }
 
-aside :is(h2, p, pre) {
+aside :is(p, pre) {
   margin: 4px 0;
   white-space: pre-wrap;
 }
@@ -63,7 +83,8 @@ aside a {
   }
 
   aside {
-    top: 0;
+    right: auto;
     left: 100%;
+    width: 390px;
   }
 }

@@ -1,9 +1,8 @@
-const MEASURE_AGAIN = 'Measure again after a rest, and see a doctor if you feel dizzy or if it lasts.';
+// A "care" alert can stand beside a "wait" one, so it must not invite anyone out.
+const GENTLY =
+  'Keep your next session gentle. Measure again after a rest, and see a doctor if you feel dizzy or if it lasts.';
 
-// A "care" alert can stand beside a "wait" one, so none of these invites anyone out.
-const GENTLY = `Keep your next session gentle. ${MEASURE_AGAIN}`;
-
-/** The advice for each of core's readiness alerts. */
+/** The advice for each of core's readiness alerts. `afterwards` is its wording when it follows a graver one. */
 export const ALERT_ADVICE = {
   pregnancy_severe_pressure: {
     finding: 'your blood pressure is very high for pregnancy',
@@ -31,8 +30,13 @@ export const ALERT_ADVICE = {
   snack_first: {
     finding: 'exercise lowers blood sugar further',
     advice: 'Eat a snack before your next session, such as a banana or a slice of bread, and carry fast sugar.',
+    afterwards: 'Once it is back up, eat a snack before any session.',
   },
-  high_pressure: { finding: 'your blood pressure is high', advice: GENTLY },
+  high_pressure: {
+    finding: 'your blood pressure is high',
+    advice: GENTLY,
+    afterwards: 'Once it has come down, go gently at first.',
+  },
   low_pressure: { finding: 'your blood pressure is low', advice: GENTLY },
   fast_pulse: { finding: 'your resting heart rate is fast', advice: GENTLY },
 };

@@ -17,7 +17,7 @@ const CLEARANCE_CAUSES = {
   high_reading: 'your latest blood pressure reading',
   pregnancy: 'your pregnancy',
   kidney_disease: 'your kidney disease',
-  inactive_diabetes: 'your diabetes while you are not yet active',
+  inactive_diabetes: 'your diabetes (until you are more active)',
   age: 'your age',
 };
 

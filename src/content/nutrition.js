@@ -47,7 +47,7 @@ export const explainTdee = ({ activityLevel }) =>
 export function explainGoal({ goalType, tdee, changeKcal }, goal, prefs) {
   if (goalType === 'maintain') return `To keep your weight, eat the ${tdee} kcal that you use.`;
   if (goalType === 'gain') return `To gain weight, eat ${changeKcal} kcal more than the ${tdee} that you use.`;
-  return `Losing ${formatMeasure('weight', goal.paceKgPerWeek, prefs)} a week takes ${-changeKcal} kcal less than the ${tdee} that you use.`;
+  return `Losing ${formatMeasure('weight', goal.paceKgPerWeek, prefs)} a week means eating ${-changeKcal} kcal a day less than the ${tdee} that you use.`;
 }
 
 export function paceNote({ isOffPace, likelyWeeks }) {

@@ -47,7 +47,12 @@ export async function openRecording({ device, shelf, records, locationAccess, si
 
   function publish(points, changes) {
     const outline = extendOutline(state.getState().outline, points);
-    state.setState({ session: { ...session, odometer: { ...session.odometer } }, outline, ...changes });
+    state.setState({
+      session: { ...session, odometer: { ...session.odometer } },
+      outline,
+      changedAt: +clock.now(),
+      ...changes,
+    });
   }
 
   async function commit(points, changes) {

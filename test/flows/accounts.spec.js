@@ -53,7 +53,7 @@ test('a used address is refused at its field, and nothing typed is lost', async 
 test('signing in unconfirmed leads to the code, which can be sent again', async ({ app }) => {
   await app.fillSignUp('late@example.com');
   await app.tap('Create account');
-  await expect(app.heading('Check your e-mail')).toBeVisible();
+  await expect(app.heading('Check your inbox')).toBeVisible();
   await app.open();
   await app.signIn('late@example.com');
   await app.tap('Resend code');

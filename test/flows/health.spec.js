@@ -53,7 +53,7 @@ test('a very high pressure says wait at once, on Home and before Start, until a 
   await expect(app.text(wait)).toBeVisible();
   await app.tap('I understand');
   await app.back();
-  await expect(app.text(wait)).toBeVisible();
+  await expect(app.text(wait)).toBeInViewport();
 
   await app.tap('Start activity');
   await app.tap('Start');

@@ -66,10 +66,12 @@ test('a trace file replays through the panel, faster than life', async ({ app, p
     speed: null,
   }));
   await app.openAs();
+  await page.getByText('Stand-ins').click();
   await page
     .getByLabel('Trace file', { exact: true })
     .setInputFiles({ name: 'walk.json', mimeType: 'application/json', buffer: Buffer.from(JSON.stringify({ fixes })) });
   await page.getByLabel('Clock while recording').selectOption('600');
+  await page.getByText('Stand-ins').click();
   await app.startTracking();
   await expect(page.getByText('401 of 401 fixes played')).toBeAttached();
   await app.tap('Stop');

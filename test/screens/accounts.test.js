@@ -29,7 +29,7 @@ test('a slow sign-up is sent once, however often it is tapped', async () => {
   expect(screen.getByRole('button', { name: 'Create account' })).toBeBusy();
   await press('Create account');
   await pass(3000);
-  expect(await screen.findByText('Check your e-mail')).toBeOnTheScreen();
+  expect(await screen.findByText('Check your inbox')).toBeOnTheScreen();
   expect(server.calls).toEqual(['POST /auth/signup']);
 });
 

@@ -12,7 +12,7 @@ export function Exercise({ navigation }) {
   const advice = useRule(adviseExercise);
   const [first, ...others] = advice.cautions.map((caution) => CAUTIONS[caution]);
   return (
-    <Page icon="heart-pulse" title="Exercise" subtitle="A plan fitted to your health">
+    <Page key={advice.readiness} icon="heart-pulse" title="Exercise" subtitle="A plan fitted to your health">
       <ReadinessAlerts alerts={advice.alerts} />
       {advice.needsClearance && (
         <Banner

@@ -12,8 +12,9 @@ import { SyncStatus } from './SyncStatus.js';
 
 export function Home({ navigation }) {
   const advice = useRule(adviseExercise);
+  // The key takes the page back to its top, where a new alert is.
   return (
-    <Page>
+    <Page key={advice.readiness}>
       <Greeting />
       <ReadinessAlerts alerts={advice.alerts} />
       <RejectionNotice />

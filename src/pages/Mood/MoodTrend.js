@@ -1,15 +1,15 @@
 import { HIGHEST_SCORE, MOOD_BANDS } from '@wendwell/core';
 import { TrendChart } from '../../components/charts/TrendChart/index.js';
 import { Card, Segments, Text } from '../../components/index.js';
-import { colors, faint, tones } from '../../constants/theme.js';
-import { BANDS } from '../../content/mood.js';
+import { colors } from '../../constants/theme.js';
 import { usePeriod } from '../../hooks/usePeriod.js';
 
 const TICKS = [...MOOD_BANDS.map(({ from }) => from), HIGHEST_SCORE];
-const SHADES = MOOD_BANDS.map(({ band, from }, index) => ({
+const FILLS = [colors.successFill, colors.note, colors.warningFill, colors.errorFill];
+const SHADES = MOOD_BANDS.map(({ from }, index) => ({
   from,
   to: TICKS[index + 1],
-  fill: faint(tones[BANDS[band].tone].ink),
+  fill: FILLS[index],
 }));
 const KEY = MOOD_BANDS.slice(1)
   .map(({ band, from }) => `${band} from ${from}`)

@@ -10,14 +10,11 @@ export function MoodResult({ navigation, route }) {
   const { check, keep } = route.params;
   const areas = hardestAreas(check.answers).map((area) => AREAS[area]);
   const footer = (
-    <>
-      <Button
-        icon="image-multiple-outline"
-        label="Open the guide"
-        onPress={() => navigation.navigate('MoodGuide', { check, fromResult: true })}
-      />
-      <Button variant="ghost" label="Done" onPress={() => navigation.popTo('Tabs', { screen: 'Mood' })} />
-    </>
+    <Button
+      icon="image-multiple-outline"
+      label="Open the guide"
+      onPress={() => navigation.navigate('MoodGuide', { check, fromResult: true })}
+    />
   );
 
   return (
@@ -38,6 +35,7 @@ export function MoodResult({ navigation, route }) {
           ))}
         </Card>
       )}
+      <Button variant="outline" label="Done" onPress={() => navigation.popTo('Tabs', { screen: 'Mood' })} />
     </MoodPage>
   );
 }

@@ -36,7 +36,7 @@ export function CrisisContacts({ help }) {
       {lines.map(({ service, call, hours, note, text }) => (
         <Card key={service} icon="phone-outline" title={service}>
           <Inline spread>
-            <Text variant="lead" selectable>
+            <Text variant="greeting" selectable>
               {call}
             </Text>
             <Text variant="label">{hours}</Text>

@@ -17,7 +17,11 @@ export function Live({ session }) {
   const { pause, resume, stop } = useRecorder();
   const outline = useRecording((state) => state.outline);
   const advice = useRule(adviseExercise);
-  const now = useNow(1000);
+  // Timers sleep while the screen is locked, so a fix can be ahead of the last tick.
+  const now = Math.max(
+    useNow(1000),
+    useRecording((state) => state.changedAt),
+  );
   const control = useTask((action) => action());
   const { label, noun, icon } = ACTIVITIES[session.type];
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { adviseExercise } from '@wendwell/core';
 import { ReadinessAlerts } from '../../components/exercise/ReadinessAlerts/index.js';
+import { WeekCard } from '../../components/exercise/WeekCard/index.js';
 import { Button, Card, EmptyState, Page, Row, Segments, Text } from '../../components/index.js';
 import { ACTIVITIES } from '../../constants/labels.js';
 import { NO_ALERTS } from '../../content/alerts.js';
@@ -27,7 +28,7 @@ export function Ready({ type, onChoose }) {
     <StartButton type={type} advice={advice} />
   );
   return (
-    <Page icon="map-marker-path" title="Track" subtitle="Record a walk, run or ride" footer={footer}>
+    <Page icon="walk" title="Track" subtitle="Record a walk, run or ride" footer={footer}>
       {block ? (
         <Card>
           <EmptyState icon={block.icon} title={block.title} caption={block.text} />
@@ -48,6 +49,7 @@ export function Ready({ type, onChoose }) {
         caption={plural(savedCount, 'saved session')}
         onPress={() => navigation.navigate('History')}
       />
+      <WeekCard advice={advice} />
     </Page>
   );
 }

@@ -12,7 +12,7 @@ export function Verify({ navigation, route }) {
   return (
     <GuestForm
       form={form}
-      title="Check your e-mail"
+      title="Check your inbox"
       lead={`Confirm ${email} with the ${LIMITS.codeDigits}-digit code from our e-mail. A code works for ${LIMITS.codeMinutes} minutes.`}
       emblemSize={96}
       submitLabel="Confirm and sign in"

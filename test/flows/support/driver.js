@@ -57,7 +57,7 @@ export function driverOf(page, site) {
     },
 
     async confirmAddress(email) {
-      await app.heading('Check your e-mail').waitFor();
+      await app.heading('Check your inbox').waitFor();
       await app.fill({ Code: site.lastCode(email) });
       await app.tap('Confirm and sign in');
     },

@@ -9,15 +9,17 @@ export function Dialog({ title, message, confirm, cancel, children }) {
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={cancel.onPress}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={styles.card}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <Text variant="header" role="heading" aria-level={2}>
               {title}
             </Text>
             {message && <Text>{message}</Text>}
             {children}
+          </ScrollView>
+          <View style={styles.answers}>
             <Button {...confirm} />
             <Button variant="ghost" label="Cancel" {...cancel} />
-          </ScrollView>
+          </View>
         </View>
       </KeyboardAvoidingView>
     </Modal>

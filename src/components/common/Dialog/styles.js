@@ -11,5 +11,6 @@ export const styles = StyleSheet.create({
     borderRadius: radius.lg,
     boxShadow: shadows.dialog,
   },
-  content: { padding: space.xl, paddingBottom: space.lg, gap: space.md },
+  content: { padding: space.lg, gap: space.md },
+  answers: { padding: space.lg, paddingTop: space.sm, gap: space.sm },
 });

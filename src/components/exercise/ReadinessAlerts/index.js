@@ -5,18 +5,31 @@ import { formatDateTime } from '../../../utils/format.js';
 import { READING_TEXT } from '../../../utils/readings.js';
 import { Banner } from '../../index.js';
 
-/** Each alert with the reading behind it. The first offers a new reading, which is what clears it. */
+/**
+ * One banner for each reading with alerts, so that milder advice can't stand apart and soften a grave one.
+ * The first offers a new reading, which is what clears it.
+ */
 export function ReadinessAlerts({ alerts, offersReading = true }) {
   const navigation = useNavigation();
   const profile = useProfile();
   const newReading = { label: 'Enter a new reading', onPress: () => navigation.navigate('HealthEntry') };
-  return alerts.map(({ id, level, reads, entry }, index) => (
-    <Banner
-      key={id}
-      tone={ALERT_LEVELS[level].tone}
-      title={`${ALERT_LEVELS[level].label}: ${ALERT_ADVICE[id].finding}`}
-      message={`You recorded ${READING_TEXT[reads](entry, profile)} on ${formatDateTime(entry.recordedAt)}. ${ALERT_ADVICE[id].advice}`}
-      action={offersReading && index === 0 ? newReading : null}
-    />
-  ));
+
+  return [...new Set(alerts.map(({ reads }) => reads))].map((field, index) => {
+    const [{ id, level, entry }, ...milder] = alerts.filter(({ reads }) => reads === field);
+    const { label, tone } = ALERT_LEVELS[level];
+    const sentences = [
+      `You recorded ${READING_TEXT[field](entry, profile)} on ${formatDateTime(entry.recordedAt)}.`,
+      ALERT_ADVICE[id].advice,
+      ...milder.map((alert) => ALERT_ADVICE[alert.id].afterwards),
+    ];
+    return (
+      <Banner
+        key={field}
+        tone={tone}
+        title={`${label}: ${ALERT_ADVICE[id].finding}`}
+        message={sentences.join(' ')}
+        action={offersReading && index === 0 ? newReading : null}
+      />
+    );
+  });
 }

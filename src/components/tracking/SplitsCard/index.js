@@ -30,7 +30,7 @@ export function SplitsCard({ type, route }) {
             <Text>{nameOf(split, index)}</Text>
             <Text variant="strong">{formatRate(type, speeds[index], profile)}</Text>
           </Inline>
-          <Bar share={speeds[index] / fastest} color={speeds[index] === fastest ? colors.accent : colors.warmDecor} />
+          <Bar share={speeds[index] / fastest} color={colors.warmDecor} />
         </Stack>
       ))}
     </Card>
