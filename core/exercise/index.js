@@ -17,7 +17,7 @@ export function adviseExercise(records, now) {
   const capped = clearanceCauses.length > 0;
   const zones = heartRateZones(person.age, capped);
   const { goalType } = judgeGoal(goal, person);
-  const plan = weeklyPlan(person, { goalType, capped, highestZone: zones.length });
+  const plan = weeklyPlan(person, { goalType, capped });
   return {
     ...judgeReadiness(person, metrics, now),
     needsClearance: capped,

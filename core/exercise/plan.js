@@ -16,9 +16,15 @@ const MIXES = {
   active: [session('walk', 30, 2), session('run', 35, 3, 3), session('cycle', 60, 1)],
   very_active: [session('walk', 40, 2), session('run', 40, 3, 3), session('cycle', 70, 1, 3)],
 };
+// Those who are capped and inactive get no running at all.
+const CAPPED_MIXES = {
+  moderate: [session('walk', 45, 2), session('run', 20, 2), session('cycle', 50, 1)],
+  active: [session('walk', 40, 3), session('run', 20, 2), session('cycle', 60, 1)],
+  very_active: [session('walk', 50, 3), session('run', 20, 2), session('cycle', 60, 1)],
+};
 
-function mixWithRunning(person, goalType) {
-  const usual = MIXES[person.activityLevel];
+function mixWithRunning(person, goalType, capped) {
+  const usual = (capped ? CAPPED_MIXES : MIXES)[person.activityLevel];
   const forGoal = usual.map((each) =>
     each.type === 'walk' ? { ...each, minutes: each.minutes + WALK_CHANGE_FOR_GOAL[goalType] } : each,
   );
@@ -47,12 +53,9 @@ const GENTLE_PLANS = [
 ];
 
 /** The week to arrive at, and the reason that it is this person's. */
-export function weeklyPlan(person, { goalType, capped, highestZone }) {
+export function weeklyPlan(person, { goalType, capped }) {
   const gentle = GENTLE_PLANS.find(({ fits }) => fits(person, capped));
-  const sessions = (gentle?.sessions ?? mixWithRunning(person, goalType)).map((each) => ({
-    ...each,
-    zone: Math.min(each.zone, highestZone),
-  }));
+  const sessions = gentle?.sessions ?? mixWithRunning(person, goalType, capped);
   return {
     sessions,
     weeklyMinutes: weeklyMinutesOf(sessions),
