@@ -1,11 +1,9 @@
 import pg from 'pg';
 
-const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
-const parseInstant = pg.types.getTypeParser(TIMESTAMPTZ);
+const { DATE, INT8 } = pg.types.builtins;
 const types = new pg.TypeOverrides();
 types.setTypeParser(DATE, (text) => text);
 types.setTypeParser(INT8, Number);
-types.setTypeParser(TIMESTAMPTZ, (text) => parseInstant(text).toISOString());
 
 const statementNames = new Map();
 
@@ -55,8 +53,13 @@ export function openDatabase(connectionString, onIdleError) {
 
 export const columnOf = (field) => field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
-/** A select list that returns columns under their API names. */
-export const selectList = (fields) => fields.map((field) => `${columnOf(field)} AS "${field}"`).join(', ');
+const asInstant = (column) => `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
+/** A select list that gives columns their API names. A field whose name ends in `At` is an ISO instant. */
+export const selectList = (fields) =>
+  fields
+    .map((field) => `${field.endsWith('At') ? asInstant(columnOf(field)) : columnOf(field)} AS "${field}"`)
+    .join(', ');
 
 /** `a = $3, b = $4`, for fields whose values start at parameter `first`. */
 export const setList = (fields, first) =>

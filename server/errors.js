@@ -32,6 +32,8 @@ function toRefusal(error, request) {
 
 export function sendError(error, request, reply) {
   const { statusCode, message, fields, headers } = toRefusal(error, request);
+  // Fastify would hang up, and a client that is still sending would see a broken pipe instead of the reason.
+  if (statusCode === 413) reply.removeHeader('connection');
   return reply
     .code(statusCode)
     .headers(headers ?? {})

@@ -20,10 +20,10 @@ const point = z.object({
 });
 
 // The length is checked alone first, so that an oversized route is refused before its points are read.
-const route = z
-  .array(z.unknown())
-  .max(LIMITS.routePoints, `A route holds at most ${LIMITS.routePoints} points.`)
-  .pipe(z.array(point));
+const route = z.preprocess((points, context) => {
+  if (points?.length > LIMITS.routePoints) context.addIssue(`A route holds at most ${LIMITS.routePoints} points.`);
+  return points;
+}, z.array(point));
 
 const endsBeforeStart = ({ startedAt, endedAt }) =>
   endedAt < startedAt && { endedAt: 'A session can’t end before it starts.' };

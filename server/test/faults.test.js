@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { setMaxListeners } from 'node:events';
 import { after, test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
 import { startBackend, startServer } from './support/backend.js';
@@ -73,6 +74,19 @@ test('a server whose database connections are cut recovers unaided', { timeout: 
   assert.ok(statuses.includes(500) && !statuses.includes(401), String(statuses));
   await assertRecovers(api, { rows: [acknowledged, caught], acknowledged: [acknowledged] });
   await answered(200, api.get('/health'));
+});
+
+test('uploads that are abandoned while they queue hold up no later one', { timeout: 60_000 }, async () => {
+  const { api } = await join(backend);
+  const route = aRoute(10_801);
+  const giveUp = new AbortController();
+  setMaxListeners(0, giveUp.signal);
+  const uploads = Array.from({ length: 70 }, () =>
+    api.post('/activities', anActivity({ route }), { signal: giveUp.signal }),
+  );
+  await Promise.any(uploads);
+  giveUp.abort();
+  await answered(201, api.post('/activities', anActivity({ route })));
 });
 
 test('SIGTERM lets the requests under way finish', { timeout: 20_000 }, async (context) => {

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { Refusal } from '../../errors.js';
 import { idParams, pageOf, pageQuery } from '../../paging.js';
 import { lockProfile } from '../profile/queries.js';
+import { queueLargeBodies } from './largeBodies.js';
 import { entryTable } from './table.js';
 
 const unknownEntry = () => new Refusal(404, 'There is no such entry.');
@@ -23,8 +24,10 @@ export async function entryRoutes(app, { name }) {
   const table = entryTable(name, [...given, ...Object.keys(derived)]);
 
   const whole = z.object({ ...body.shape, ...derived, userId: z.guid(), seq: z.int() });
-  const summary = whole.shape.route ? whole.omit({ route: true }) : whole;
-  const bodyLimit = whole.shape.route ? LIMITS.routeBytes : LIMITS.bodyBytes;
+  const hasRoute = given.includes('route');
+  const summary = hasRoute ? whole.omit({ route: true }) : whole;
+  const bodyLimit = hasRoute ? LIMITS.routeBytes : LIMITS.bodyBytes;
+  if (hasRoute) queueLargeBodies(app);
   // An edit is checked once it is laid over the stored row, since its fields depend on each other.
   const changes = z.object(Object.fromEntries(given.map((field) => [field, z.unknown().optional()])));
 
@@ -37,7 +40,7 @@ export async function entryRoutes(app, { name }) {
         response: { 200: pageOf(summary).extend({ deletedIds: z.array(z.guid()) }) },
       },
     },
-    ({ userId, query }) => table.changes(db, userId, query),
+    async ({ userId, query }, reply) => reply.type('application/json').send(await table.changes(db, userId, query)),
   );
 
   app.post(

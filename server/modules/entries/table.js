@@ -1,5 +1,4 @@
 import { columnOf, selectList, setList } from '../../database.js';
-import { readPage } from '../../paging.js';
 
 /**
  * The SQL for one synced collection. Every write takes the user's next number in the statement that
@@ -13,7 +12,18 @@ export function entryTable(table, fields) {
   const isTheRow = 'user_id = $1 AND id = $2';
 
   const sql = {
-    changes: `SELECT ${summary}, deleted FROM ${table} WHERE user_id = $3 AND seq > $1 ORDER BY seq LIMIT $2`,
+    // PostgreSQL writes the whole reply: reading each value here, only to write it out again, takes twice as long.
+    changes: `
+      WITH page AS (
+        SELECT id, seq, deleted, (SELECT row_to_json(item) FROM (SELECT ${summary}) item) AS item
+        FROM ${table} WHERE user_id = $1 AND seq > $2 ORDER BY seq LIMIT $3
+      )
+      SELECT json_build_object(
+        'items', coalesce(json_agg(item ORDER BY seq) FILTER (WHERE NOT deleted), '[]'),
+        'deletedIds', coalesce(json_agg(id ORDER BY seq) FILTER (WHERE deleted), '[]'),
+        'cursor', coalesce(max(seq), $2),
+        'hasMore', count(*) = $3 AND max(seq) < (SELECT max(seq) FROM ${table} WHERE user_id = $1)
+      )::text AS json FROM page`,
     find: `SELECT ${whole}, deleted FROM ${table} WHERE ${isTheRow}`,
     findSummary: `SELECT ${summary}, deleted FROM ${table} WHERE ${isTheRow}`,
     insert: `${next}
@@ -35,15 +45,8 @@ export function entryTable(table, fields) {
   ];
 
   return {
-    async changes(db, userId, query) {
-      const { items: rows, cursor, hasMore } = await readPage(db, sql.changes, query, userId);
-      const page = { items: [], deletedIds: [], cursor, hasMore };
-      for (const { deleted, ...row } of rows) {
-        if (deleted) page.deletedIds.push(row.id);
-        else page.items.push(row);
-      }
-      return page;
-    },
+    /** A page of changes, as JSON text. */
+    changes: async (db, userId, { cursor, limit }) => (await db.one(sql.changes, [userId, cursor, limit])).json,
     find: (db, userId, id) => db.one(sql.find, [userId, id]),
     findSummary: (db, userId, id) => db.one(sql.findSummary, [userId, id]),
     /** Returns nothing when the id is taken. */
