@@ -31,10 +31,11 @@ export async function startServer(settings, program = 'main.js') {
   return { apiUrl, http: { baseURL: apiUrl, proxy: false }, pid: child.pid, log: () => log, stop };
 }
 
-/** The real server, with a new database and a mailbox of its own. */
-export async function startBackend(moreSettings) {
+/** The real server, with a new database and a mailbox of its own. The database starts from `dump`, if given. */
+export async function startBackend(moreSettings, dump) {
   const databaseUrl = databaseNamed(`wendwell_test_${randomUUID().slice(0, 8)}`);
   await createDatabase(databaseUrl);
+  if (dump) await query(databaseUrl, dump);
   const mailbox = await startMailbox();
   const settings = {
     DATABASE_URL: databaseUrl,

@@ -37,7 +37,10 @@ export function DayPlan({ day, targets }) {
           </Inline>
         ))}
       </Stack>
-      <Text variant="caption">{`${sodiumLimitMg ? 'These meals are low in salt for your health, so add none of your own. ' : ''}If you have an allergy, check the labels of what you buy.`}</Text>
+      <Text variant="caption">
+        {sodiumLimitMg && 'These meals are low in salt, for your health. '}
+        Sodium counts only the salt that is listed. If you have an allergy, check the labels of what you buy.
+      </Text>
     </>
   );
 }

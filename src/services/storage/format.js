@@ -1,7 +1,7 @@
 import { createShelf } from './shelf.js';
 
 /** The layout of what the app stores. Raise it only together with a migration here and a sample in the tests. */
-export const STORAGE_FORMAT = 1;
+const STORAGE_FORMAT = 1;
 
 /** Marks a new install with the format, and refuses data that a later release wrote. */
 export async function prepareStorage({ storage, secret }) {
