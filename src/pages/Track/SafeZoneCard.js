@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { ZoneLine } from '../../components/exercise/ZoneLine/index.js';
 import { Card, Text, Well } from '../../components/index.js';
 import { STOP_SIGNS } from '../../content/cautions.js';
 
-export function SafeZoneCard({ type, advice, children }) {
+export const SafeZoneCard = memo(function SafeZoneCard({ type, advice, children }) {
   const { readiness, sessions, zones } = advice;
   // A reading that asks for care, or a type outside the plan, leaves only the gentlest zone.
   const zone = (readiness === 'go' && sessions.find((session) => session.type === type)?.zone) || 1;
@@ -15,4 +16,4 @@ export function SafeZoneCard({ type, advice, children }) {
       <Text variant="subtitle">{STOP_SIGNS}</Text>
     </Card>
   );
-}
+});

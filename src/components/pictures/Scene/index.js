@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 import { SCENES } from '../scenes/index.js';
 import { styles } from './styles.js';
 
 /** A picture that fills its frame, cropped around its centre. Without a `label` it is decoration. */
-export function Scene({ name, label, style }) {
+export const Scene = memo(function Scene({ name, label, style }) {
   const Drawing = SCENES[name];
   const access = label ? { role: 'img', accessible: true, 'aria-label': label } : { 'aria-hidden': true };
   return (
@@ -14,4 +15,4 @@ export function Scene({ name, label, style }) {
       </Svg>
     </View>
   );
-}
+});
