@@ -33,13 +33,18 @@ export function measureField(measure) {
   return whole ? inRange.int('Enter a whole number.') : inRange;
 }
 
+const NO_SUCH_DATE = 'Enter a real date, with a four-digit year.';
 const TOO_EARLY = 'Enter a date from 1900 on.';
 const TOO_LATE = 'The date can’t be in the future.';
 
 /** A calendar date from 1900 to the local today. */
 export const pastDateField = (clock) =>
   z.iso
-    .date({ abort: true, error: 'Enter a real date, with a four-digit year.' })
+    .date({
+      abort: true,
+      error: ({ input }) =>
+        typeof input === 'string' && /^[^-]+$/.test(input) ? 'Give the date as YYYY-MM-DD.' : NO_SUCH_DATE,
+    })
     .refine((date) => date >= '1900', TOO_EARLY)
     .refine((date) => date <= calendarDateOf(clock.now()), TOO_LATE);
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { calendarDateOf, readingTimeFor } from '../dates.js';
 import { checkFields, idField, measureField, pastDateField, readingTimeField } from './fields.js';
 
-export const SUGAR_TYPES = ['fasting', 'random'];
+const SUGAR_TYPES = ['fasting', 'random'];
 
 /** Each number of an entry, with what it measures. */
 export const METRIC_MEASURES = {

@@ -5,7 +5,7 @@ import { createOdometer, endStretch, takeFixes } from './odometer.js';
 // A session is plain data. Each step changes it in place and returns the points that its route gains.
 
 export const LONGEST_SESSION_MS = 6 * millisecondsInHour;
-export const SHORTEST_SESSION = { seconds: 60, metres: 50 };
+const SHORTEST_SESSION = { seconds: 60, metres: 50 };
 const MET = { walk: 3.5, run: 9.8, cycle: 7.5 };
 
 /** `changedAt` is when the status last changed; `activeMs` is the recorded time up to then. */
@@ -46,7 +46,7 @@ export function recordFixes(session, fixes) {
   return takeFixes(session.odometer, fixes.filter(isInStretch));
 }
 
-export const activityKcal = (type, weightKg, movingSec) =>
+const activityKcal = (type, weightKg, movingSec) =>
   weightKg ? roundTo((MET[type] * weightKg * movingSec) / secondsInHour) : null;
 
 /** A session's figures at `now`, as the activity that it would be saved as, less the route. */

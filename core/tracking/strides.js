@@ -11,7 +11,7 @@ const STOP_SEC = 8;
 const SLOWEST_MPS = 0.3;
 const WALKING_MPS = 0.5;
 
-export const secondsBetween = (from, to) => (to.t - from.t) / 1000;
+const secondsBetween = (from, to) => (to.t - from.t) / 1000;
 export const speedOf = (stride) => stride.metres / stride.seconds;
 export const isSlow = (stride) => stride.reachM / stride.seconds < SLOWEST_MPS;
 export const sumOf = (strides, key) => strides.reduce((sum, stride) => sum + stride[key], 0);

@@ -9,7 +9,7 @@ const wobble = (seed) => Math.sin(seed * seed * 12.9898);
 const daysAgo = (days, hours) => set(subDays(new Date(), days), { hours, minutes: 25 + roundTo(20 * wobble(days)) });
 
 /** A session on the park loop, measured as the app would measure it. */
-export function sampleActivity({ type = 'walk', start, seconds, speedMps }) {
+function sampleActivity({ type = 'walk', start, seconds, speedMps }) {
   const session = startSession(randomUUID(), type, start);
   const fixes = Array.from({ length: seconds / 2 + 1 }, (_, index) => {
     const metres = speedMps * (2 * index + 12 * Math.sin(index / 140));

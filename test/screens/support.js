@@ -21,7 +21,7 @@ export function fill(fields) {
     fireEvent.changeText(screen.getAllByLabelText(label).at(-1), text);
 }
 
-export async function openApp(phone) {
+async function openApp(phone) {
   render(<App device={phone.device} />);
   await pass(50);
 }

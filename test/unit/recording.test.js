@@ -1,16 +1,13 @@
 import assert from 'node:assert/strict';
 import { mock, test } from 'node:test';
 import { isTooShort, stretchesOf, toActivity } from '@wendwell/core';
+import { near } from '../../core/test/measuring.js';
 import { NOW } from '../../core/test/support.js';
 import { trace } from '../../core/test/traces.js';
 import { aMetric } from '../../server/test/support/rows.js';
 import { settle, signedInPhone } from './support.js';
 
-function assertNear(actual, expected) {
-  for (const [field, value] of Object.entries(expected)) {
-    assert.ok(Math.abs(actual[field] - value) <= value * 0.03, `${field} is ${actual[field]}, not about ${value}`);
-  }
-}
+const assertNear = (actual, expected) => Object.keys(expected).forEach((field) => near(actual[field], expected[field]));
 
 /** A session that starts at NOW, on a phone whose clock only follows the fixes. */
 async function started(type, { weightKg = 70 } = {}) {
