@@ -1,7 +1,7 @@
 import { secondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
-import { checkFields, idField, instantField } from './fields.js';
+import { checkFields, idField, instantField, listField } from './fields.js';
 
 export const ACTIVITY_TYPES = ['walk', 'run', 'cycle'];
 
@@ -19,11 +19,7 @@ const point = z.object({
   movingSec: seconds.optional().describe('The total up to this point'),
 });
 
-// The length is checked alone first, so that an oversized route is refused before its points are read.
-const route = z.preprocess((points, context) => {
-  if (points?.length > LIMITS.routePoints) context.addIssue(`A route holds at most ${LIMITS.routePoints} points.`);
-  return points;
-}, z.array(point));
+const route = listField(point, LIMITS.routePoints, `A route holds at most ${LIMITS.routePoints} points.`);
 
 const endsBeforeStart = ({ startedAt, endedAt }) =>
   endedAt < startedAt && { endedAt: 'A session can’t end before it starts.' };

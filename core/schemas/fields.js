@@ -26,6 +26,15 @@ export const digitsField = (least, most, message) =>
     .overwrite((text) => text.normalize('NFKC').replace(/[\s-]/g, ''))
     .regex(new RegExp(`^\\d{${least},${most}}$`), message);
 
+/** A list that is refused at its length or at its first bad item, without an issue being built for every one. */
+export const listField = (item, most, tooLong) =>
+  z.preprocess((list, context) => {
+    if (!Array.isArray(list)) return list;
+    if (list.length > most) return context.addIssue(tooLong);
+    const firstBad = list.findIndex((each) => !item.safeParse(each).success);
+    return firstBad < 0 ? list : [list[firstBad]];
+  }, z.array(item));
+
 export function measureField(measure) {
   const { min, max, whole } = MEASURES[measure];
   const error = ({ input }) => (input == null ? 'Enter a value.' : 'Enter one number, with no unit.');

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { HIGHEST_ANSWER, MOOD_AREAS, MOOD_BANDS } from '../mood.js';
-import { idField, readingTimeField } from './fields.js';
+import { idField, listField, readingTimeField } from './fields.js';
 
 const MESSAGE = `Give ${MOOD_AREAS.length} answers, each a whole number from 0 to ${HIGHEST_ANSWER}.`;
 
@@ -8,9 +8,9 @@ export const moodSchema = (clock) =>
   z.object({
     id: idField,
     takenAt: readingTimeField(clock),
-    answers: z
-      .array(z.int(MESSAGE).min(0, MESSAGE).max(HIGHEST_ANSWER, MESSAGE), MESSAGE)
-      .length(MOOD_AREAS.length, MESSAGE),
+    answers: listField(z.int(MESSAGE).min(0, MESSAGE).max(HIGHEST_ANSWER, MESSAGE), MOOD_AREAS.length, MESSAGE)
+      .refine(({ length }) => length === MOOD_AREAS.length, MESSAGE)
+      .describe(MESSAGE),
   });
 
 export const MOOD_RESULT_FIELDS = {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { ageOn } from '../dates.js';
 import { LIMITS } from '../limits.js';
 import { SUGAR_UNITS, UNIT_SYSTEMS } from '../units.js';
-import { checkFields, measureField, pastDateField, textField } from './fields.js';
+import { checkFields, listField, measureField, pastDateField, textField } from './fields.js';
 import { ACCOUNT_FIELDS, ignoringHiddenWorkerFields, missingWorkerFields } from './worker.js';
 
 export const SEXES = ['female', 'male'];
@@ -29,9 +29,9 @@ export const profileSchema = (clock) =>
     birthDate: birthDateField(clock),
     heightCm: measureField('height'),
     activityLevel: z.enum(ACTIVITY_LEVELS, 'Choose your activity level.'),
-    conditions: z
-      .array(z.enum(CONDITIONS, 'Not a known condition.'))
-      .overwrite((conditions) => [...new Set(conditions)]),
+    conditions: listField(z.enum(CONDITIONS, 'Not a known condition.'), 100, 'Name each condition once.').overwrite(
+      (conditions) => [...new Set(conditions)],
+    ),
     units: z.enum(UNIT_SYSTEMS, 'Choose metric or imperial.'),
     sugarUnit: z.enum(SUGAR_UNITS, 'Choose a blood sugar unit.'),
     vegetarian: z.boolean(),

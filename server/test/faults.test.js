@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { setMaxListeners } from 'node:events';
+import { request } from 'node:http';
 import { after, test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
 import { startBackend, startServer } from './support/backend.js';
@@ -87,6 +88,22 @@ test('uploads that are abandoned while they queue hold up no later one', { timeo
   await Promise.any(uploads);
   giveUp.abort();
   await answered(201, api.post('/activities', anActivity({ route })));
+});
+
+test('one user’s stalled uploads hold up nobody else’s', { timeout: 30_000 }, async () => {
+  const [slow, other] = [await join(backend), await join(backend)];
+  const headers = {
+    authorization: `Bearer ${slow.token}`,
+    'content-type': 'application/json',
+    'content-length': 4_000_000,
+  };
+  const stalled = Array.from({ length: 20 }, () =>
+    request(`${backend.apiUrl}/activities`, { method: 'POST', headers }).on('error', () => {}),
+  );
+  await Promise.all(stalled.map((upload) => new Promise((sent) => upload.write('{', sent))));
+  await other.api.get('/profile');
+  await answered(201, other.api.post('/activities', anActivity()));
+  for (const upload of stalled) upload.destroy();
 });
 
 test('SIGTERM lets the requests under way finish', { timeout: 20_000 }, async (context) => {
