@@ -18,6 +18,7 @@ export const USUAL_WORLD = {
   answer: 'always',
   servicesOn: true,
   updating: false,
+  inFront: true,
   online: true,
   storageFull: false,
   clockAheadMs: 0,
@@ -42,7 +43,10 @@ export function createStandInPhone({ disk, world = createStore(() => USUAL_WORLD
         if (now().storageFull || value.length > LARGEST_VALUE) throw new Error('database or disk is full');
         await disk.set(key, value);
       },
-      remove: async (key) => disk.delete(key),
+      async remove(key) {
+        if (now().storageFull) throw new Error('database or disk is full');
+        await disk.delete(key);
+      },
       keys: async () => [...(await disk.keys())].filter((key) => key !== 'keychain'),
     },
     secret: {
@@ -73,6 +77,7 @@ export function createStandInPhone({ disk, world = createStore(() => USUAL_WORLD
         ({ permission, servicesOn }) => `${permission} ${servicesOn}`,
         () => listener(),
       ),
+    isInFront: () => now().inFront,
     openUrl: async (url) => world.setState({ lastOpened: url }),
     hideSplash() {},
     Map: null,

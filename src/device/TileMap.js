@@ -24,6 +24,7 @@ export function TileMap({ outline, live }) {
       style={StyleSheet.absoluteFill}
       initialRegion={{ ...toCoordinate(outline[0]), ...STREET_SCALE }}
       onMapReady={() => setReady(true)}
+      userInterfaceStyle="light"
       scrollEnabled={false}
       zoomEnabled={!live}
       rotateEnabled={false}

@@ -27,6 +27,7 @@ export function createPhone() {
     location,
     network: createNetwork(),
     onForeground,
+    isInFront: () => AppState.currentState !== 'background',
     openUrl: openURL,
     hideSplash: SplashScreen.hide,
     // Google's map crashes the app when it has no key. Apple's needs none.

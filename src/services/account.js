@@ -2,7 +2,9 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { createGuestApi } from '../api/index.js';
 import { prepareStorage } from './storage/format.js';
-import { openUser } from './user.js';
+import { MissingChunkError } from './storage/longList.js';
+import { unlessFull } from './storage/shelf.js';
+import { clearCaches, openUser } from './user.js';
 
 const SESSION_ENDED = 'Your session has ended. Sign in again, and anything unsent will upload.';
 const DELETED = 'Your account and its data have been deleted.';
@@ -17,25 +19,42 @@ export function createAccount(device, locationAccess) {
 
   async function enter(signIn) {
     // After a deletion whose reply was lost, the 401 is its answer.
-    const onUnauthorized = () => leave(user, user.deletion.isInDoubt() ? DELETED : SESSION_ENDED);
+    const onUnauthorized = () => leave(user, user.deletion.isAsked() ? DELETED : SESSION_ENDED);
     const user = await openUser({ ...signIn, device, locationAccess, onUnauthorized });
     state.setState({ user, notice: null });
     return user;
   }
 
+  /** A damaged cache is fetched again, so that it can't lock the user away from their unsent entries. */
+  const enterMending = (signIn) =>
+    enter(signIn).catch(async (error) => {
+      if (!(error instanceof MissingChunkError)) throw error;
+      await clearCaches(device);
+      return enter(signIn);
+    });
+
+  // The token goes before the cache, so that half a cache is never opened, but after a wipe, so that
+  // the next start meets a 401 and finishes one that was cut short.
+  async function clearAfter(user) {
+    await user.close();
+    if (user.deletion.isAsked()) await user.deletion.wipePhone();
+    await device.secret.remove();
+    await clearCaches(device);
+  }
+
   const leave = (user, notice) =>
     mutex.runExclusive(async () => {
       if (state.getState().user !== user) return;
-      await user.close();
-      if (notice === DELETED) await user.deletion.wipePhone();
-      await device.secret.remove();
-      state.setState({ user: null, notice });
+      await clearAfter(user)
+        .catch(unlessFull)
+        .finally(() => state.setState({ user: null, notice }));
     });
 
   async function restore() {
     await prepareStorage(device);
     const signIn = JSON.parse(await device.secret.get());
-    await (signIn ? enter(signIn) : device.location.stop());
+    if (signIn) await enterMending(signIn);
+    else await Promise.all([device.location.stop(), clearCaches(device).catch(unlessFull)]);
     state.setState({ started: true, failure: null });
   }
 
@@ -45,6 +64,7 @@ export function createAccount(device, locationAccess) {
     unconfirmed = null;
     await mutex.runExclusive(async () => {
       if (state.getState().user) return;
+      await clearCaches(device);
       await device.secret.set(JSON.stringify({ token, userId }));
       const user = await enter({ token, userId });
       user.records.refresh();

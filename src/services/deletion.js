@@ -2,36 +2,38 @@ import { Mutex } from 'async-mutex';
 import { unlessFull } from './storage/shelf.js';
 
 const MARK = 'deletion-asked';
+// The server may still be deleting after the phone has given up waiting.
+const SLOWEST_DELETION_MS = 2 * 60_000;
 
 /** Deleting the account. The attempt is noted first, since the server may act on it and its reply be lost. */
-export async function openDeletion({ api, shelf }) {
+export async function openDeletion({ api, shelf, clock }) {
   const mutex = new Mutex();
-  let inDoubt = Boolean(await shelf.read(MARK));
+  let askedAt = await shelf.read(MARK);
 
   return {
-    isInDoubt: () => inDoubt,
+    isAsked: () => askedAt !== null,
 
     request: () =>
       mutex.runExclusive(async () => {
         // Without this check, a session that had already ended would pass for a deleted account.
         await api.readProfile();
-        await shelf.write(MARK, true).catch(unlessFull);
-        inDoubt = true;
+        askedAt = +clock.now();
+        await shelf.write(MARK, askedAt).catch(unlessFull);
         await api.deleteAccount();
       }),
 
     /** Drops the note if the account still answers, so that a later 401 wipes nothing. */
     settle: () =>
       mutex.runExclusive(async () => {
-        if (!inDoubt) return;
+        if (askedAt === null || clock.now() - askedAt < SLOWEST_DELETION_MS) return;
         await api.readProfile();
         await shelf.remove(MARK);
-        inDoubt = false;
+        askedAt = null;
       }),
 
     /** The note goes last, so a wipe that is cut short is finished at the next start. */
     async wipePhone() {
-      await shelf.clear({ except: MARK });
+      await shelf.removeWhere((key) => key !== MARK);
       await shelf.remove(MARK);
     },
   };

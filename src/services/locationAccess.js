@@ -14,7 +14,7 @@ export function createLocationAccess({ location, storage }) {
     if (!servicesOn) return 'off';
     // Android reports a lapsed "Only this time" as denied, although the user said yes.
     if (foreground === 'denied') return canAskAgain && lastAnswer === 'granted' ? 'unasked' : 'denied';
-    if (foreground !== 'granted' || (background === 'undetermined' && !lastAnswer)) return 'unasked';
+    if (foreground !== 'granted' || (background === 'undetermined' && lastAnswer !== 'granted')) return 'unasked';
     if (!precise) return 'approximate';
     return background === 'granted' ? 'always' : 'foreground';
   }
@@ -22,8 +22,9 @@ export function createLocationAccess({ location, storage }) {
   async function check() {
     const stored = await shelf.read('location-answer');
     lastAnswer ??= stored;
-    const access = summarise(await location.permissions());
-    state.setState({ access });
+    const permissions = await location.permissions();
+    const access = summarise(permissions);
+    state.setState({ access, canAskAgain: access === 'denied' && permissions.canAskAgain });
     return access;
   }
 

@@ -7,17 +7,14 @@ import {
   toActivity,
   weightOnDay,
 } from '@wendwell/core';
-import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
+import { findCutOff } from './cutOff.js';
 import { allowsTracking } from './locationAccess.js';
 import { longList } from './storage/longList.js';
+import { unlessFull } from './storage/shelf.js';
+import { takeTurns } from './turns.js';
 
 const WATCH_MS = 5000;
-
-// How long a stored session may have been silent and still count as running. Android rebuilds the
-// app for each batch of fixes, so a long tunnel must not look like a crash.
-const SILENCE_ON_OPENING_MS = 30_000;
-const SILENCE_BEFORE_FIX_MS = 30 * 60_000;
 
 // Fixes from the future would make every true one after them look old.
 const WILDEST_CLOCK_MS = 15 * 60_000;
@@ -27,7 +24,7 @@ const NO_SESSION = { session: null, outline: [], lastFix: null, storageFull: fal
 /** The session under way. It lives outside the screens, and is stored after every batch of fixes. */
 export async function openRecording({ device, shelf, records, locationAccess, signal }) {
   const { clock, location } = device;
-  const mutex = new Mutex();
+  const inTurn = takeTurns();
   const list = longList(shelf, 'recording');
   const state = createStore(() => NO_SESSION);
 
@@ -35,15 +32,11 @@ export async function openRecording({ device, shelf, records, locationAccess, si
   let session = stored?.head.session ?? null;
   let route = stored?.items ?? [];
   let storedPoints = route.length;
-  let silentSince = stored?.head.storedAt;
+  let isJustRestored = session !== null;
   let listening = false;
   let watchTimer;
 
   const isRecording = () => session?.status === 'recording';
-  const inTurn =
-    (step) =>
-    (...args) =>
-      mutex.runExclusive(() => step(...args));
 
   function publish(points, changes) {
     const outline = extendOutline(state.getState().outline, points);
@@ -84,15 +77,19 @@ export async function openRecording({ device, shelf, records, locationAccess, si
     await stopListening();
   }
 
-  const stopIfOutOfTime = () => session && isOutOfTime(session, clock.now()) && halt('stopped');
-
-  /** A session that was cut off is paused where it was last stored, and offered back. */
-  async function pauseIfCutOff(time, allowedMs) {
-    const since = silentSince;
-    silentSince = undefined;
-    if (!isRecording() || !(time - since > allowedMs)) return;
-    session.wasCutOff = true;
-    await halt('paused', since);
+  /** Takes any fixes, oldest first, then brings the status and the location updates into line with the time. */
+  async function advance(fixes) {
+    const cutOffAt = isJustRestored && isRecording() ? findCutOff(stored.head.storedAt, fixes, device) : null;
+    isJustRestored = false;
+    const counted = cutOffAt ? fixes.filter(({ t }) => t <= cutOffAt) : fixes;
+    if (isRecording() && counted.length > 0) await commit(recordFixes(session, counted), { lastFix: counted.at(-1) });
+    if (cutOffAt) {
+      session.wasCutOff = true;
+      await halt('paused', cutOffAt);
+    }
+    if (session && isOutOfTime(session, clock.now())) await halt('stopped');
+    // The phone keeps sending updates across restarts until it is told to stop.
+    if (!isRecording()) await stopListening();
   }
 
   function watchLater() {
@@ -103,10 +100,8 @@ export async function openRecording({ device, shelf, records, locationAccess, si
   /** Looks for what fixes can't tell: the six hours running out, and location being taken away or given back. */
   const watch = inTurn(async () => {
     if (signal.aborted) return;
-    await pauseIfCutOff(clock.now(), SILENCE_ON_OPENING_MS);
-    await stopIfOutOfTime();
-    // The phone keeps sending updates across restarts until it is told to stop.
-    if (!isRecording()) await stopListening();
+    await forgetIfSaved();
+    await advance([]);
     watchLater();
     const allowed = allowsTracking(await locationAccess.check());
     if (!isRecording()) return;
@@ -117,13 +112,17 @@ export async function openRecording({ device, shelf, records, locationAccess, si
   });
 
   async function forget() {
-    await list.remove();
+    await list.remove().catch(unlessFull);
     [session, route, storedPoints] = [null, [], 0];
     state.setState(NO_SESSION);
   }
 
-  // A crash just after Save leaves the session behind, although the outbox has it.
-  if (records.state.getState().activities.some(({ id }) => id === session?.id)) await forget();
+  /** A crash or a full disk just after Save leaves the session behind, although it is among the activities. */
+  async function forgetIfSaved() {
+    if (session && records.state.getState().activities.some(({ id }) => id === session.id)) await forget();
+  }
+
+  await forgetIfSaved();
   if (session) publish(route);
 
   return {
@@ -139,14 +138,9 @@ export async function openRecording({ device, shelf, records, locationAccess, si
       watchLater();
     }),
 
-    takeFixes: inTurn(async (fixes) => {
-      const now = +clock.now();
-      const inOrder = fixes.filter(({ t }) => t <= now + WILDEST_CLOCK_MS).sort((a, b) => a.t - b.t);
-      if (inOrder.length === 0) return;
-      await pauseIfCutOff(inOrder[0].t, SILENCE_BEFORE_FIX_MS);
-      if (isRecording()) await commit(recordFixes(session, inOrder), { lastFix: inOrder.at(-1) });
-      await stopIfOutOfTime();
-      if (!isRecording()) await stopListening();
+    takeFixes: inTurn((fixes) => {
+      const latest = +clock.now() + WILDEST_CLOCK_MS;
+      return advance(fixes.filter(({ t }) => t <= latest).sort((a, b) => a.t - b.t));
     }),
 
     pause: inTurn(() => halt('paused').then(watchLater)),

@@ -7,6 +7,9 @@ import { sweepChunks } from './storage/longList.js';
 import { createShelf } from './storage/shelf.js';
 import { openRecords } from './sync/index.js';
 
+/** Clears what the server also has. Unsent entries and recordings wait for their user's return. */
+export const clearCaches = ({ storage }) => createShelf(storage).removeWhere((key) => key.split('/')[2] === 'cache');
+
 /** Everything that belongs to one sign-in. Nothing here can reach another user's storage or token. */
 export async function openUser({ device, locationAccess, userId, token, onUnauthorized }) {
   const ending = new AbortController();
@@ -20,7 +23,7 @@ export async function openUser({ device, locationAccess, userId, token, onUnauth
   const cacheShelf = createShelf({ ...device.storage, set }).within(`user/${userId}/cache`);
 
   await sweepChunks(shelf);
-  const deletion = await openDeletion({ api, shelf });
+  const deletion = await openDeletion({ api, shelf, clock: device.clock });
   const articles = await openArticles({ api, shelf: cacheShelf.within('articles') });
   const alsoFetch = () => deletion.settle().then(articles.fetch);
   const records = await openRecords({ api, cacheShelf, outboxShelf: shelf.within('outbox'), signal, alsoFetch });
@@ -41,12 +44,10 @@ export async function openUser({ device, locationAccess, userId, token, onUnauth
         .signOut()
         .catch(() => {}),
 
-    /** Clears what the server also has. Unsent entries and the recording wait for this user's return. */
     async close() {
       ending.abort();
       await recording.pause();
       await records.idle();
-      await cacheShelf.clear();
     },
   };
 }

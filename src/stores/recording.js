@@ -1,6 +1,7 @@
 import { toActivity, weightOnDay } from '@wendwell/core';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { allowsTracking } from '../services/locationAccess.js';
 import { useServices, useUser } from './provider.js';
 import { useEntries } from './records.js';
@@ -17,9 +18,13 @@ export function useSessionFigures(session, now) {
 
 export function useLocationAccess() {
   const { state, check, request } = useServices().locationAccess;
-  const access = useStore(state, (current) => current.access);
+  const { access, canAskAgain } = useStore(
+    state,
+    useShallow((current) => current),
+  );
   return {
     access,
+    canAskAgain,
     allowed: allowsTracking(access),
     check,
     request: () => request().then(allowsTracking),

@@ -48,7 +48,7 @@ test('a page that throws shows a way back, and the recording goes on', async () 
   }
   await openSignedIn({ entries: { activities: anActivity() }, Map: Broken });
   for (const button of ['Start activity', 'Start', 'Continue']) await press(button);
-  await press('Home', 'tab');
+  await press('Home', /tab|button/);
   await press(/Last activity/);
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
   await press('Go back');

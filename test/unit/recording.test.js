@@ -105,6 +105,33 @@ test('a run that was killed is offered back whole', async () => {
   assertNear(await finish(), { distanceM: 2000, elapsedSec: 720, kcal: 137 });
 });
 
+test('after a crash, who is looking decides whether a session goes on, not which event comes first', async () => {
+  const fixes = trace([[1500, 1.4]]);
+  for (const [inFront, status] of [
+    [true, 'paused'],
+    [false, 'recording'],
+  ]) {
+    for (const fixComesFirst of [true, false]) {
+      const { phone, feed, at } = await started('walk');
+      await feed(fixes.slice(0, 600));
+      at(1500);
+      phone.boot().world.setState({ inFront });
+      await (fixComesFirst ? feed(fixes.slice(-1)) : phone.services.wake());
+      assert.equal(phone.recording().session.status, status);
+    }
+  }
+});
+
+test('fixes from before a flat battery count, but don’t hide it', async () => {
+  const { phone, feed, finish, at } = await started('walk');
+  const fixes = trace([[600, 1.4]]);
+  await feed(fixes.slice(0, 550));
+  at(11_400);
+  phone.boot().world.setState({ inFront: false });
+  await phone.services.takeFixes(fixes.slice(550));
+  assertNear(await finish(), { distanceM: 840, elapsedSec: 600 });
+});
+
 test('with no screen, a recording that is rebuilt for every batch comes out the same', async () => {
   const fixes = trace([[900, 1.4]]);
   const [steady, rebuilt] = [await started('walk'), await started('walk')];

@@ -113,6 +113,43 @@ test('a refused entry holds up only its own row, and can be fixed, retried or di
   assert.equal(phone.records().unsentCount, 0);
 });
 
+test('a route that won’t upload holds up no reading behind it', async () => {
+  const { server, records, onServer } = await signedInPhone();
+  server.fault = failing('POST /activities', { drop: 'request' });
+  await records.create('activities', anActivity());
+  await records.create('metrics', aMetric());
+  await settle();
+  assert.equal((await onServer('metrics')).length, 1);
+});
+
+test('a delete that failed or was refused does not happen later', async () => {
+  const { server, phone, records, onServer } = await signedInPhone();
+  const entry = aMetric();
+  await records.create('metrics', entry).then(settle);
+  // As on iOS, where the value is kept although the write fails.
+  const set = phone.device.storage.set;
+  mock.method(phone.device.storage, 'set', (...args) => set(...args).then(() => Promise.reject(new Error('Full'))), {
+    times: 1,
+  });
+  await assert.rejects(records.remove('metrics', entry.id));
+  await phone.reopen();
+
+  server.fault = failing('DELETE', { status: 403 });
+  await phone.user().records.remove('metrics', entry.id).then(settle);
+  server.fault = null;
+  await phone.user().records.edit('metrics', entry, { weightKg: 71 }).then(settle);
+  assert.equal((await onServer('metrics'))[0].weightKg, 71);
+});
+
+test('a damaged cache is fetched again', async () => {
+  const { login, phone, records } = await signedInPhone();
+  for (let count = 0; count < 201; count += 1) await login.api.post('/metrics', aMetric());
+  await records.refresh();
+  assert.ok(phone.disk.delete(`user/${login.userId}/cache/metrics#1`));
+  await phone.reopen();
+  assert.equal(phone.records().metrics.length, 201);
+});
+
 test('an unsent row can be edited, and a deleted one is never uploaded', async () => {
   const { server, phone, records, onServer } = await signedInPhone();
   const [kept, dropped] = [aMetric(), anActivity()];

@@ -1,4 +1,4 @@
-import { isBeyondRange, METRIC_MEASURES, metricForm } from '@wendwell/core';
+import { calendarDateOf, isBeyondRange, METRIC_MEASURES, metricForm } from '@wendwell/core';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Banner, Card, ChoiceField, Columns, DateField, FormPage, MeasureField } from '../../components/index.js';
@@ -18,15 +18,27 @@ export function EntryForm({ entry, onSaved }) {
   const { create, edit } = useRecordActions();
   // Changes are measured from the entry as it was opened, not as a sync may since have left it.
   const [opened] = useState(entry);
-  const [id] = useState(entry?.id ?? newId);
+  const [idsByValues] = useState(() => new Map());
 
-  async function save(values) {
-    if (!entry) return create('metrics', { id, ...values });
-    const changes = changesBetween(opened, values);
-    if (Object.keys(changes).length > 0 || entry.failure) await edit('metrics', entry, changes);
+  // A save that seemed to fail may have reached the server, which would ignore other values under the same id.
+  async function saveNew({ recordedAt, ...values }) {
+    const key = JSON.stringify([calendarDateOf(recordedAt), values]);
+    if (!idsByValues.has(key)) idsByValues.set(key, newId());
+    await create('metrics', { id: idsByValues.get(key), recordedAt, ...values });
+    return idsByValues.get(key);
   }
 
-  const form = useSchemaForm({ ...metricForm(clock, opened), save, onDone: () => onSaved(id) });
+  async function saveChanges(values) {
+    const changes = changesBetween(opened, values);
+    if (Object.keys(changes).length > 0 || entry.failure) await edit('metrics', entry, changes);
+    return entry.id;
+  }
+
+  const form = useSchemaForm({
+    ...metricForm(clock, opened),
+    save: entry ? saveChanges : saveNew,
+    onDone: (id) => onSaved(id),
+  });
   const isEmergency = isBeyondRange(useWatch({ control: form.control })) && form.formState.isSubmitted;
   const field = (name) => ({ name, measure: METRIC_MEASURES[name], prefs: profile });
 
@@ -64,7 +76,7 @@ export function EntryForm({ entry, onSaved }) {
           hint="Fasting means nothing eaten for 8 hours."
         />
       </Card>
-      {entry && <DeleteEntryButton collection="metrics" id={id} noun="entry" />}
+      {entry && <DeleteEntryButton collection="metrics" id={entry.id} noun="entry" />}
     </FormPage>
   );
 }

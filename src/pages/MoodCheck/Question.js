@@ -1,7 +1,7 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, Animated } from 'react-native';
+import { Animated } from 'react-native';
 import { OptionList, Text } from '../../components/index.js';
 import { ANSWERS, AREAS } from '../../content/mood.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useEntrance } from '../../hooks/useEntrance.js';
 import { styles } from './styles.js';
 
@@ -9,9 +9,7 @@ export function Question({ area, answer, onAnswer }) {
   const opacity = useEntrance(140);
   const { question } = AREAS[area];
   // A screen reader's focus stays on Next, so it would not notice the new question.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(question);
-  }, [question]);
+  useAnnouncement(question);
 
   return (
     <Animated.View style={[styles.question, { opacity }]}>

@@ -1,5 +1,4 @@
 import { BLANK_GOAL, onboardingSchema, unitsForCountry } from '@wendwell/core';
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ProfileFields } from '../../components/account/ProfileFields/index.js';
 import { SignOutButton } from '../../components/account/SignOutButton/index.js';
@@ -15,7 +14,6 @@ export function Onboarding() {
   const { clock, country, newId } = useDevice();
   const { name, birthDate } = useProfile();
   const { onboard } = useRecordActions();
-  const [entryId] = useState(newId);
 
   const form = useSchemaForm({
     schema: onboardingSchema(clock),
@@ -23,7 +21,7 @@ export function Onboarding() {
     save: ({ weightKg, type, targetWeightKg, paceKgPerWeek, ...profile }) =>
       onboard({
         profile,
-        entry: { id: entryId, recordedAt: clock.now().toISOString(), weightKg },
+        entry: { id: newId(), recordedAt: clock.now().toISOString(), weightKg },
         goal: { type, targetWeightKg, paceKgPerWeek },
       }),
   });

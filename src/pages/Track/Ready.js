@@ -19,7 +19,7 @@ export function Ready({ type, onChoose }) {
   const { location } = useDevice();
   const advice = useRule(adviseExercise);
   const savedCount = useEntries('activities').length;
-  const { access } = useLocationAccess();
+  const { access, canAskAgain, request } = useLocationAccess();
   const block = LOCATION_BLOCKS[access];
 
   const footer = block ? (
@@ -31,7 +31,12 @@ export function Ready({ type, onChoose }) {
     <Page icon="walk" title="Track" subtitle="Record a walk, run or ride" footer={footer}>
       {block ? (
         <Card>
-          <EmptyState icon={block.icon} title={block.title} caption={block.text} />
+          <EmptyState
+            icon={block.icon}
+            title={block.title}
+            caption={block.text}
+            action={canAskAgain && { label: 'Ask me again', onPress: request }}
+          />
         </Card>
       ) : (
         <>

@@ -1,3 +1,11 @@
+import { unlessFull } from './shelf.js';
+
+export class MissingChunkError extends Error {
+  constructor() {
+    super('Part of what was saved on this phone is missing.');
+  }
+}
+
 const CHUNK_ITEMS = 200;
 
 const chunkKey = (name, number) => `${name}#${number}`;
@@ -9,7 +17,8 @@ const chunkKey = (name, number) => `${name}#${number}`;
  */
 export function longList(shelf, name) {
   let chunks = [];
-  const removeChunks = (numbers) => Promise.all(numbers.map((number) => shelf.remove(chunkKey(name, number))));
+  const removeChunks = (numbers) =>
+    Promise.all(numbers.map((number) => shelf.remove(chunkKey(name, number)))).catch(unlessFull);
 
   return {
     readHead: async () => (await shelf.read(name))?.head,
@@ -19,7 +28,7 @@ export function longList(shelf, name) {
       if (!record) return null;
       chunks = record.chunks;
       const parts = await Promise.all(chunks.map((number) => shelf.read(chunkKey(name, number))));
-      if (parts.includes(null)) throw new Error('Part of a stored list could not be read.');
+      if (parts.includes(null)) throw new MissingChunkError();
       return { head: record.head, items: [...parts.flat(), ...record.tail] };
     },
 
@@ -55,5 +64,5 @@ export async function sweepChunks(shelf) {
   for (const name of new Set(chunkKeys.map((key) => key.split('#')[0]))) {
     for (const number of (await shelf.read(name))?.chunks ?? []) named.add(chunkKey(name, number));
   }
-  await Promise.all(chunkKeys.filter((key) => !named.has(key)).map(shelf.remove));
+  await Promise.all(chunkKeys.filter((key) => !named.has(key)).map(shelf.remove)).catch(unlessFull);
 }

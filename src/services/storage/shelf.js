@@ -4,6 +4,8 @@ export class StorageFullError extends Error {
   }
 }
 
+const asFull = () => Promise.reject(new StorageFullError());
+
 /** Catches a failed write of what the server also has: a full phone carries on from memory. */
 export const unlessFull = (error) => (error instanceof StorageFullError ? undefined : Promise.reject(error));
 
@@ -11,17 +13,17 @@ export const unlessFull = (error) => (error instanceof StorageFullError ? undefi
 export function createShelf(storage, prefix = '') {
   const keys = async () =>
     (await storage.keys()).filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
-  const remove = (key) => storage.remove(prefix + key);
+  // Removing needs room too: iOS rewrites a file, and Android a journal.
+  const remove = (key) => storage.remove(prefix + key).catch(asFull);
   return {
     keys,
     remove,
     read: async (key) => JSON.parse(await storage.get(prefix + key)),
-    write: (key, value) =>
-      storage.set(prefix + key, JSON.stringify(value)).catch(() => Promise.reject(new StorageFullError())),
+    write: (key, value) => storage.set(prefix + key, JSON.stringify(value)).catch(asFull),
     within: (name) => createShelf(storage, `${prefix}${name}/`),
-    /** In key order, which takes a long list's record before its chunks. */
-    async clear({ except } = {}) {
-      for (const key of (await keys()).sort()) if (key !== except) await remove(key);
+    /** Removes the keys that pass `test`, in key order, which takes a long list's record before its chunks. */
+    async removeWhere(test) {
+      for (const key of (await keys()).filter(test).sort()) await remove(key);
     },
   };
 }

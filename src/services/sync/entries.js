@@ -1,5 +1,6 @@
 import { COLLECTIONS } from '@wendwell/core';
 import { Mutex } from 'async-mutex';
+import { MissingChunkError } from '../storage/longList.js';
 import { StorageFullError, unlessFull } from '../storage/shelf.js';
 import { openOutbox } from './outbox.js';
 import { overlay } from './overlay.js';
@@ -57,9 +58,21 @@ export async function openEntries({ api, cacheShelf, outboxShelf, state }) {
 
   async function takeFailure(item, error) {
     if (error.status === 410) return accept(item.collection, { deletedIds: [item.id] });
-    if (!error.isRefusal) throw error;
+    if (!error.isRefusal && !(error instanceof MissingChunkError)) throw error;
     await outbox.refuse(item, error.message);
     return publish(item.collection);
+  }
+
+  /** A failure that is no fault of the item holds up its own collection only, and is thrown at the end. */
+  async function sendAll(collections) {
+    for (let item = await outbox.next(collections); item; item = await outbox.next(collections)) {
+      try {
+        await send(item).catch((error) => takeFailure(item, error));
+      } catch (error) {
+        await sendAll(collections.filter((name) => name !== item.collection));
+        throw error;
+      }
+    }
   }
 
   async function fetchChanges(collection) {
@@ -99,12 +112,7 @@ export async function openEntries({ api, cacheShelf, outboxShelf, state }) {
       discard: published((collection, id) => outbox.discard(id)),
     },
 
-    /** Sends until nothing is left, or rejects at the first failure that is no fault of the item. */
-    async sendOutbox() {
-      for (let item = await outbox.next(); item; item = await outbox.next()) {
-        await send(item).catch((error) => takeFailure(item, error));
-      }
-    },
+    sendOutbox: () => sendAll(NAMES),
 
     async fetchChanges() {
       // Every fetch must end before the next round sends, or a stale page could undo that round's reply.

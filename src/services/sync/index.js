@@ -37,7 +37,8 @@ export async function openRecords({ api, cacheShelf, outboxShelf, signal, alsoFe
 
     /** Safe to repeat: a second try corrects the first try's entry. */
     async onboard({ profile: changes, entry, goal }) {
-      const firstTry = state.getState().metrics.find(({ id }) => id === entry.id);
+      const { metrics } = state.getState();
+      const firstTry = metrics.length === 1 && metrics[0];
       await (firstTry
         ? writes.edit('metrics', firstTry, { weightKg: entry.weightKg })
         : writes.create('metrics', entry));

@@ -1,5 +1,5 @@
-import { Mutex } from 'async-mutex';
 import { longList } from '../storage/longList.js';
+import { takeTurns } from '../turns.js';
 
 /**
  * The user's unsent writes, oldest first. An item is `{ number, collection, id, op, body }`, where
@@ -7,7 +7,7 @@ import { longList } from '../storage/longList.js';
  * a refused item has its `failure`. A created activity's route is stored with it and read on demand.
  */
 export async function openOutbox(shelf) {
-  const mutex = new Mutex();
+  const inTurn = takeTurns();
   const listOf = ({ number }) => longList(shelf, String(number));
   const numbers = (await shelf.keys())
     .filter((key) => !key.includes('#'))
@@ -28,7 +28,13 @@ export async function openOutbox(shelf) {
 
   async function append(write, route) {
     const item = { ...write, number: (lastNumber += 1) };
-    await listOf(item).write(item, route);
+    await listOf(item)
+      .write(item, route)
+      .catch(async (error) => {
+        // iOS keeps a small value that it failed to write, and stores it with the next one.
+        await listOf(item).remove();
+        throw error;
+      });
     items = [...items, item];
   }
 
@@ -56,23 +62,21 @@ export async function openOutbox(shelf) {
   }
 
   async function add(write, route) {
+    // A row whose delete was refused shows again. A new write to it replaces that delete.
+    await drop(ofRow(write.id).filter(({ op, failure }) => op === 'delete' && failure));
     const earlier = ofRow(write.id);
     await append(write, route);
     // The server remembers a deleted id, so whatever came before a delete can go unsent.
     await (write.op === 'delete' ? drop(earlier) : revive(write.id));
   }
 
-  const inTurn =
-    (step) =>
-    (...args) =>
-      mutex.runExclusive(() => step(...args));
-
   return {
     items: () => items,
-    /** The oldest item that waits behind no refused write to its own row. */
-    next: inTurn(() => {
+    /** The oldest item of these collections that waits behind no refused write to its own row. */
+    next: inTurn((collections) => {
       const held = new Set(items.filter(({ failure }) => failure).map(({ id }) => id));
-      return items.find((item) => !item.failure && (item.op === 'delete' || !held.has(item.id)));
+      const isFree = ({ id, op, failure }) => !failure && (op === 'delete' || !held.has(id));
+      return items.find((item) => collections.includes(item.collection) && isFree(item));
     }),
     routeOf: inTurn(routeOf),
     add: inTurn(add),
@@ -86,7 +90,7 @@ export async function openOutbox(shelf) {
     async forgetSettled(storeRows) {
       const done = [...settled];
       await storeRows();
-      await mutex.runExclusive(() => drop(done));
+      await inTurn(drop)(done);
       settled.splice(0, done.length);
     },
   };

@@ -1,14 +1,17 @@
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 import { colors } from '../../../constants/theme.js';
 import { Icon } from '../../common/Icon/index.js';
 import { Text } from '../../common/Text/index.js';
 import { styles } from './styles.js';
 
+// VoiceOver has no trait for a tab, and would read it as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 function Tab({ name, icon, isCentre, active, onPress }) {
   const ink = active ? colors.tabActive : colors.tabIdle;
   return (
     <Pressable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={name}
       aria-selected={active}
       onPress={onPress}

@@ -8,9 +8,10 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.control,
     boxShadow: shadows.tabBar,
   },
-  tab: { ...centred, flex: 1, height: sizes.tabBar },
+  tab: { ...centred, flexGrow: 1, flexBasis: 0, height: sizes.tabBar },
   centreTab: {
-    minWidth: sizes.centreTab,
+    flexGrow: 0,
+    flexBasis: sizes.centreTab,
     height: sizes.tabBar + sizes.centreTabRise,
     marginTop: -sizes.centreTabRise,
     justifyContent: 'flex-start',
