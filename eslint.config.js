@@ -17,6 +17,7 @@ const DEVICE_MODULES = {
   message: 'Only src/device touches the phone. Use the device that is handed in.',
 };
 const REACT = { group: ['react', 'react-native*', '@react-navigation/*'], message: 'This layer runs with no screen.' };
+const PRESSABLE = { name: 'react-native', importNames: ['Pressable'], message: 'Use Tappable.' };
 
 const HERMES_LACKS = 'Hermes, the phone’s engine, lacks this.';
 const HERMES_SYNTAX = [
@@ -111,8 +112,8 @@ export default defineConfig([
   { files: ['src/device/**'], rules: { 'no-restricted-syntax': ['error', ...HERMES_SYNTAX] } },
   {
     files: ['App.js', 'src/**'],
-    ignores: ['src/device/**'],
-    rules: { 'no-restricted-imports': ['error', { patterns: [DEVICE_MODULES] }] },
+    ignores: ['src/device/**', 'src/components/common/Tappable/*'],
+    rules: { 'no-restricted-imports': ['error', { patterns: [DEVICE_MODULES], paths: [PRESSABLE] }] },
   },
   {
     files: ['core/**', 'src/services/**', 'src/api/**'],

@@ -4,6 +4,8 @@ import { latestWith } from '../person.js';
 import { METRIC_MEASURES } from '../schemas/metric.js';
 import { MEASURES } from '../units.js';
 
+export const VITAL_SIGNS = ['systolic', 'diastolic', 'bloodSugarMgDl', 'restingHr'];
+
 const SUGAR_COUNTS_FOR_MS = 3 * millisecondsInHour;
 
 const reaches =
@@ -18,6 +20,7 @@ const sugarOf = (entry) => roundTo(entry.bloodSugarMgDl);
 /** Most urgent first. `reads` is the field whose latest entry the rule looks at. */
 const ALERTS = [
   { id: 'pregnancy_severe_pressure', level: 'wait', reads: 'systolic', who: isPregnant, when: reaches(160, 110) },
+  { id: 'low_sugar', level: 'wait', reads: 'bloodSugarMgDl', when: (entry) => sugarOf(entry) <= 70 },
   {
     id: 'pregnancy_high_pressure',
     level: 'wait',
@@ -32,7 +35,6 @@ const ALERTS = [
     who: (person) => !isPregnant(person),
     when: reaches(180, 110),
   },
-  { id: 'low_sugar', level: 'wait', reads: 'bloodSugarMgDl', when: (entry) => sugarOf(entry) <= 70 },
   { id: 'high_sugar', level: 'wait', reads: 'bloodSugarMgDl', when: (entry) => sugarOf(entry) >= 250 },
   {
     id: 'snack_first',
@@ -62,7 +64,7 @@ export function judgeReadiness(person, metrics, now) {
 
 /** Whether a vital sign is past the range that can be stored. If it is no typing slip, it is an emergency. */
 export const isBeyondRange = (entry) =>
-  ['systolic', 'diastolic', 'bloodSugarMgDl', 'restingHr'].some((field) => {
+  VITAL_SIGNS.some((field) => {
     const { min, max } = MEASURES[METRIC_MEASURES[field]];
     return entry[field] > max || (entry[field] > 0 && entry[field] < min);
   });

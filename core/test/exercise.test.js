@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { adviseExercise, bmiOf, isBeyondRange, sessionParts } from '../index.js';
+import { adviseExercise, alertsOnSaving, bmiOf, isBeyondRange, sessionParts, zoneToday } from '../index.js';
 import { anyone } from './people.js';
 import { holds, NOW, recordsOf } from './support.js';
 
@@ -49,6 +49,7 @@ test('readiness is the worst matching row, with every match in order of urgency'
     [['pregnancy'], pressure(130, 90), 'wait pregnancy_high_pressure'],
     [['pregnancy'], pressure(184, 112), 'wait pregnancy_severe_pressure high_pressure'],
     [[], sugar(3.9 * 18), 'wait low_sugar'],
+    [['pregnancy'], { ...pressure(142, 88), ...sugar(42) }, 'wait low_sugar pregnancy_high_pressure'],
     [[], sugar(250), 'wait high_sugar'],
     [['diabetes'], sugar(70), 'wait low_sugar snack_first'],
     [['diabetes'], sugar(89), 'care snack_first'],
@@ -64,6 +65,24 @@ test('a sugar reading counts for three hours, and a pressure until the next one'
   assert.equal(advise({ reading: sugar(60) }, new Date(2026, 5, 15, 14)).readiness, 'wait');
   assert.equal(advise({ reading: sugar(60) }, new Date(2026, 5, 15, 14, 1)).readiness, 'go');
   assert.equal(advise({ reading: pressure(184, 112) }, new Date(2027, 0)).readiness, 'wait');
+});
+
+test('a reading saved for today gets its advice even when it is not the latest', () => {
+  const alertsFor = (day) =>
+    alertsOnSaving(
+      { id: 'new', recordedAt: new Date(2026, 5, day, 6).toISOString(), ...sugar(48) },
+      recordsOf({ reading: sugar(100) }),
+      NOW,
+    );
+  assert.deepEqual([alertsFor(15).length, alertsFor(14).length], [1, 0]);
+});
+
+test('an alert, or a type outside the plan, lowers the day’s zone to Z1', () => {
+  const people = [{}, { reading: pressure(172, 104) }, { conditions: ['heart_disease'] }];
+  assert.deepEqual(
+    people.map((person) => zoneToday(advise(person), 'run')),
+    [3, 1, 1],
+  );
 });
 
 test('only vital signs past their range count as a possible emergency', () => {

@@ -20,6 +20,7 @@ export { Bar } from './charts/Bar/index.js';
 
 export { ChoiceField } from './form/ChoiceField/index.js';
 export { DateField } from './form/DateField/index.js';
+export { DayField } from './form/DayField/index.js';
 export { FormPage } from './form/FormPage/index.js';
 export { LeaveGuard } from './form/LeaveGuard/index.js';
 export { MeasureField } from './form/MeasureField/index.js';

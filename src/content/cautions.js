@@ -12,7 +12,7 @@ export const CAUTIONS = {
   pregnancy: {
     title: 'Pregnancy',
     icon: 'human-pregnant',
-    key: 'Stop and call your midwife or doctor if you bleed, leak fluid, have regular tightenings, a bad headache or a painful, swollen calf.',
+    key: 'Stop and call your midwife or doctor if you bleed, leak fluid, have regular tightenings, a bad headache, changed sight or a painful, swollen calf, or if your baby moves less.',
     more: [
       'Keep to even ground, and leave out anything with a risk of falling.',
       'Drink water and keep out of the heat.',
@@ -34,7 +34,7 @@ export const CAUTIONS = {
     icon: 'gauge',
     key: 'Breathe steadily and never hold your breath to strain. Slow down gradually: a sudden stop can make you dizzy.',
     more: [
-      'Don’t set off when the upper number is 180 or more, or the lower 110 or more.',
+      'Don’t set off when the upper number is 180 or more, or the lower 110 or more. In pregnancy, the limits are 140 and 90.',
       'Beta-blockers hold your pulse down. Go by the talk test, and don’t chase the bpm.',
       'Some pressure medicines make heat harder to bear, so take water on warm days.',
     ],

@@ -21,8 +21,10 @@ const CLEARANCE_CAUSES = {
   age: 'your age',
 };
 
+export const ASK_YOUR_DOCTOR = 'Check your plan with your doctor before you begin or do more.';
+
 export const clearanceNote = (causes) =>
-  `Your zones stop at Z2 because of ${inWords(causes.map((cause) => CLEARANCE_CAUSES[cause]))}. Check this plan with your doctor before you begin or do more.`;
+  `Keep to a pace at which you can talk (zone Z2 at most), because of ${inWords(causes.map((cause) => CLEARANCE_CAUSES[cause]))}. ${ASK_YOUR_DOCTOR}`;
 
 const GENTLE_REASONS = {
   pregnancy:
@@ -57,27 +59,32 @@ const STEPS = {
   walk: {
     warmUp: 'Stroll on level ground. Roll your shoulders, and lengthen your stride little by little.',
     main: 'Walk with purpose, head up and arms swinging. Slow down on hills.',
+    mainByZone: { 1: 'Keep to a stroll on level ground, until your readings have settled.' },
     coolDown: 'Ease back to a stroll until your breathing has settled, then stretch your calves gently.',
   },
   run: {
     warmUp: 'Walk, slowly at first and then briskly.',
     main: 'Run at an even pace, with short, light steps. Walk for a minute whenever you need to.',
-    easyMain: 'Jog slowly for one minute, then walk for two, and repeat. Walk as soon as talking gets hard.',
+    mainByZone: {
+      1: 'Walk gently in place of running, until your readings have settled.',
+      2: 'Jog slowly for one minute, then walk for two, and repeat. Walk as soon as talking gets hard.',
+    },
     coolDown: 'Walk until your breathing has settled, then stretch your calves and thighs gently.',
   },
   cycle: {
     warmUp: 'Check your brakes and put on a helmet. Pedal lightly in a low gear on flat ground.',
     main: 'Pedal at an even rhythm. Change down for hills, so that you never strain.',
+    mainByZone: { 1: 'Keep pedalling lightly on the flat, or walk instead, until your readings have settled.' },
     coolDown: 'Pedal lightly until your breathing has settled, and get off slowly.',
   },
 };
 
 /** A session's three steps, for the minutes that core gives each. */
-export function stepsOf({ type, zone }, minutes) {
-  const { warmUp, main, easyMain, coolDown } = STEPS[type];
+export function stepsOf(type, zone, minutes) {
+  const { warmUp, main, mainByZone, coolDown } = STEPS[type];
   return [
     { title: 'Warm-up', minutes: minutes.warmUp, zone: 1, text: warmUp },
-    { title: 'Main part', minutes: minutes.main, zone, text: (zone <= 2 && easyMain) || main },
+    { title: 'Main part', minutes: minutes.main, zone, text: mainByZone[zone] ?? main },
     { title: 'Cool-down', minutes: minutes.coolDown, zone: 1, text: coolDown },
   ];
 }

@@ -79,17 +79,24 @@ export const BANDS = {
 const FLAGGED_ADVICE =
   'You said that you have had thoughts of hurting yourself. That matters more than any score, and you deserve support with it.';
 
-/** A check's badge. With the flag, no band may read as "all is well". */
-export function bandBadge({ band, selfHarmFlag }) {
-  const { label, tone } = BANDS[band];
-  return selfHarmFlag && band === 'good' ? { label: 'Support advised', tone: 'accent' } : { label, tone };
+const UNEVEN_ADVICE =
+  'Your total is low, but something has been hard on most days. That is worth attention, and worth telling a doctor if it goes on.';
+
+const isUneven = ({ band, answers }) => band === 'good' && answers.some((answer) => answer >= 2);
+
+/** A check's badge. A low total must not read as "all is well" against what the answers say. */
+export function bandBadge(check) {
+  const { label, tone } = BANDS[check.band];
+  if (check.selfHarmFlag && check.band === 'good') return { label: 'Support advised', tone: 'accent' };
+  if (check.selfHarmFlag && check.band === 'mild') return { label: 'Mild, support advised', tone: 'accent' };
+  return isUneven(check) ? { label: 'Low total', tone: 'info' } : { label, tone };
 }
 
 export function adviceFor(check) {
   const when = check.selfHarmFlag || check.band === 'high' ? 'as soon as you can' : 'in the next week or so';
   const professional = `Please talk to a doctor or a mental health professional ${when}. You could show them your answers.`;
   return [
-    check.selfHarmFlag ? FLAGGED_ADVICE : BANDS[check.band].advice,
+    (check.selfHarmFlag && FLAGGED_ADVICE) || (isUneven(check) && UNEVEN_ADVICE) || BANDS[check.band].advice,
     ...(needsProfessional(check) ? [professional] : []),
   ];
 }

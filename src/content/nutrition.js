@@ -11,7 +11,7 @@ export const REFERRALS = {
 
 export const CONDITION_NOTES = {
   pregnancy:
-    'In pregnancy you need about 340 kcal a day more in the second trimester, and 450 more in the third, on top of the figures here. BMI categories don’t apply, and there is no weight-loss goal.',
+    'In pregnancy you need about 340 kcal a day more in the second trimester, and 450 more in the third, on top of the figures here, and at least 175 g of carbohydrate a day. BMI categories don’t apply, and there is no weight-loss goal.',
   kidney_disease:
     'With kidney disease, follow your care team first. Dialysis needs more protein than is shown here, and these meals don’t plan for potassium or phosphorus.',
 };
@@ -20,7 +20,7 @@ export const LAPSES = {
   reached: { tone: 'success', message: 'You have reached your target, so your figures now keep your weight steady.' },
   pregnancy: {
     tone: 'warning',
-    message: 'Losing weight isn’t advised in pregnancy, so your figures keep your weight steady.',
+    message: 'Losing weight isn’t advised in pregnancy, so your goal no longer applies.',
   },
   low_bmi: {
     tone: 'warning',
@@ -44,10 +44,12 @@ export const explainBmr = ({ sex, age, heightCm, weightKg }, prefs) =>
 export const explainTdee = ({ activityLevel }) =>
   `TDEE is what you use in a whole day: your BMR × ${ACTIVITY_FACTORS[activityLevel]} for your activity level (${ACTIVITY_LEVEL_CHOICES[activityLevel].label.toLowerCase()}).`;
 
-export function explainGoal({ goalType, tdee, changeKcal }, goal, prefs) {
+export function explainGoal({ goalType, tdee, changeKcal }, goal, profile) {
+  if (goalType === 'maintain' && profile.conditions.includes('pregnancy'))
+    return `You use ${tdee} kcal before the extra that pregnancy needs. Gaining weight is expected.`;
   if (goalType === 'maintain') return `To keep your weight, eat the ${tdee} kcal that you use.`;
   if (goalType === 'gain') return `To gain weight, eat ${changeKcal} kcal more than the ${tdee} that you use.`;
-  return `Losing ${formatMeasure('weight', goal.paceKgPerWeek, prefs)} a week means eating ${-changeKcal} kcal a day less than the ${tdee} that you use.`;
+  return `Losing ${formatMeasure('weight', goal.paceKgPerWeek, profile)} a week means eating ${-changeKcal} kcal a day less than the ${tdee} that you use.`;
 }
 
 export function paceNote({ isOffPace, likelyWeeks }) {

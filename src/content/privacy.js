@@ -1,6 +1,6 @@
 export const WHO_CAN_SEE = [
   'Coordinators can’t see your health data, routes or mood checks, or even whether you have any.',
-  'Whoever runs the Wendwell server can read its database, and its backups outlive a deletion.',
+  'Whoever runs the Wendwell server can read its database, and its backups keep a copy for a time after you delete something.',
 ];
 
 export const PRIVACY = [

@@ -10,17 +10,22 @@ import { useTask } from './useTask.js';
 export function useSchemaForm({ schema, defaultValues, save, onDone }) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const [saved, setSaved] = useState(null);
+  // The values of the last try that the schema refused.
+  const [refused, setRefused] = useState(null);
 
   const task = useTask(
-    form.handleSubmit(async (values) => {
-      try {
-        setSaved({ result: await save(values), values });
-      } catch (error) {
-        const atFields = Object.entries(error.fields ?? {}).filter(([field]) => field in defaultValues);
-        if (atFields.length === 0) throw error;
-        for (const [field, message] of atFields) form.setError(field, { message }, { shouldFocus: true });
-      }
-    }),
+    form.handleSubmit(
+      async (values) => {
+        try {
+          setSaved({ result: await save(values), values });
+        } catch (error) {
+          const atFields = Object.entries(error.fields ?? {}).filter(([field]) => field in defaultValues);
+          if (atFields.length === 0) throw error;
+          for (const [field, message] of atFields) form.setError(field, { message }, { shouldFocus: true });
+        }
+      },
+      () => setRefused(form.getValues()),
+    ),
   );
 
   const finish = useEffectEvent(() => onDone?.(saved.result, saved.values));
@@ -28,5 +33,5 @@ export function useSchemaForm({ schema, defaultValues, save, onDone }) {
     if (saved) finish();
   }, [saved]);
 
-  return { ...form, submit: () => task.run(), busy: task.busy, problem: task.error, isSaved: saved !== null };
+  return { ...form, submit: () => task.run(), busy: task.busy, problem: task.error, isSaved: saved !== null, refused };
 }

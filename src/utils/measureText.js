@@ -19,6 +19,7 @@ export function readBoxes(measure, texts, prefs) {
   if (numbers.every((number) => number === null)) return null;
   const [first, inches] = numbers;
   // "5.4" in the feet box could mean 5 ft 4 in or 5 ft 4.8 in.
-  const isUnclear = numbers.some(Number.isNaN) || (numbers.length === 2 && first % 1 !== 0);
+  const isUnclear =
+    numbers.some(Number.isNaN) || (numbers.length === 2 && (first % 1 !== 0 || (first > 0 && inches >= 12)));
   return isUnclear ? texts.join(' ') : toStored(measure, numbers.length === 2 ? first * 12 + inches : first, prefs);
 }

@@ -91,6 +91,7 @@ const TOURS = {
     await app.openAs({ profile: { conditions: ['pregnancy', 'kidney_disease'] } });
     await app.tap(/^Health data/);
     await visit('Add entry', 'health-entry');
+    await visit(/^Today/, 'health-entry-date', () => app.tap(/^Today/));
     await app.fill({ 'Systolic (mmHg)': 260, 'Diastolic (mmHg)': 112 });
     await visit('Save', 'health-entry-extreme');
     await app.fill({ 'Systolic (mmHg)': 184 });

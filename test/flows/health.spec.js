@@ -69,6 +69,44 @@ test('a very high pressure says wait at once, on Home and before Start, until a 
   }
 });
 
+test('a double tap skips neither a reading’s advice nor the warning before Start', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openHealthData(app);
+  await app.tap('Add entry');
+  await app.fill(pressure(210, 125));
+  await app.doubleTap('Save');
+  await app.tap('I understand');
+  await app.back();
+  await app.openTab('Track');
+  await app.doubleTap('Start');
+  await expect(app.dialog()).toContainText('Before you start');
+});
+
+test('a vital sign added to an earlier entry of today counts as the latest', async ({ app }) => {
+  await openHealthData(app);
+  await addEntry(app, { 'Weight (kg)': 69 });
+  await addEntry(app, pressure(128, 82));
+  await app.tap(/69\skg/);
+  await app.fill(pressure(205, 122));
+  await app.tap('Save');
+  await app.tap('I understand');
+  await app.back();
+  await expect(app.text('You recorded 205/122')).toBeVisible();
+});
+
+test('an entry can be dated in the past, but not in the future', async ({ app, page }) => {
+  await openHealthData(app);
+  await app.tap('Add entry');
+  await app.tap(/^Today/);
+  await app.tap('Next year');
+  await expect(page.getByRole('radio', { disabled: false }).nth(new Date().getDate() - 1)).toBeChecked();
+  await app.tap('Previous year');
+  await app.choose(/^15 /);
+  await app.fill({ 'Weight (kg)': 75 });
+  await app.tap('Save');
+  await expect(app.button(new RegExp(`^15 \\w+ ${new Date().getFullYear() - 1}, 12:00 75`))).toBeVisible();
+});
+
 test('pounds read back as typed, and one weight is a dot on the chart', async ({ app }) => {
   await openHealthData(app, { profile: { units: 'imperial' }, entries: { metrics: [] } });
   await addEntry(app, { 'Weight (lb)': 20 });

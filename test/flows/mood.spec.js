@@ -43,8 +43,9 @@ for (const online of [true, false]) {
 test('a double tap on Finish does not skip the support page', async ({ app }) => {
   await app.openAs();
   await takeCheck(app, [0, 0, 0, 0, 0, 0, 3]);
-  await app.button('Finish').dblclick({ delay: 100 });
+  await app.doubleTap('Finish');
   await expect(app.heading('Support is here')).toBeVisible();
+  await expect(app.page.getByText('The phone would open')).toHaveCount(0);
 });
 
 test('with the flag and a low score, nothing says that all is well', async ({ app }) => {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { adviseExercise, planNutrition } from '@wendwell/core';
+import { adviseExercise, planNutrition, scoreMood } from '@wendwell/core';
 import fc from 'fast-check';
 import { anyone } from '../../core/test/people.js';
 import { holds, NOW, recordsOf } from '../../core/test/support.js';
@@ -8,6 +8,7 @@ import { ALERT_ADVICE } from '../../src/content/alerts.js';
 import { CAUTIONS } from '../../src/content/cautions.js';
 import { callUrl, CRISIS_HELP } from '../../src/content/crisisLines.js';
 import { clearanceNote, planReasonText } from '../../src/content/exercise.js';
+import { adviceFor, bandBadge } from '../../src/content/mood.js';
 import { explainGoal, LAPSES, MACRO_LIMITS } from '../../src/content/nutrition.js';
 
 test('whatever the rules find has its words', () => {
@@ -20,13 +21,24 @@ test('whatever the rules find has its words', () => {
         ...advice.clearanceCauses.map((cause) => clearanceNote([cause])),
         ...advice.cautions.map((caution) => CAUTIONS[caution].key),
         ...advice.alerts.map(({ id }) => ALERT_ADVICE[id].advice),
-        explainGoal(plan, records.goal),
+        explainGoal(plan, records.goal, records.profile),
         ...plan.limits.map((limit) => MACRO_LIMITS[limit]),
         plan.lapse ? LAPSES[plan.lapse].message : '',
       ];
       for (const text of words) assert.doesNotMatch(text, /undefined|NaN|null|of \./);
     }),
   );
+});
+
+test('a low total is called good only when no answer says otherwise', () => {
+  const wordsFor = (digits) => {
+    const answers = [...digits].map(Number);
+    const check = { answers, ...scoreMood(answers) };
+    return [bandBadge(check).label, ...adviceFor(check)].join(' ');
+  };
+  assert.match(wordsFor('1010000'), /^Good/);
+  for (const digits of ['1300000', '0000001']) assert.doesNotMatch(wordsFor(digits), /Good|few signs/);
+  assert.match(wordsFor('1100003'), /support advised.*talk to a doctor/);
 });
 
 test('crisis numbers dial as they should', () => {

@@ -41,7 +41,7 @@ test('a walk at 00:30 on 1 March in Tokyo is listed under March', () => {
 test('feet and inches read back as typed, and a fraction of a foot is not guessed at', () => {
   assert.deepEqual(toBoxes('height', readBoxes('height', ['5', ' 4,5'], IMPERIAL), IMPERIAL), ['5', '4.5']);
   assert.equal(readBoxes('height', ['6', ''], IMPERIAL), 182.88);
-  assert.equal(typeof readBoxes('height', ['5.4', ''], IMPERIAL), 'string');
+  for (const typed of ['5.4|', '5|14']) assert.equal(typeof readBoxes('height', typed.split('|'), IMPERIAL), 'string');
 });
 
 test('a chart’s scale spans its values in a few tidy steps', () => {

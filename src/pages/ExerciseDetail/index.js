@@ -1,4 +1,4 @@
-import { adviseExercise, sessionParts } from '@wendwell/core';
+import { adviseExercise, sessionParts, zoneToday } from '@wendwell/core';
 import { ReadinessAlerts } from '../../components/exercise/ReadinessAlerts/index.js';
 import { ZoneLine } from '../../components/exercise/ZoneLine/index.js';
 import { Banner, Bullets, Button, Card, Page, Text, Well } from '../../components/index.js';
@@ -38,7 +38,7 @@ export function ExerciseDetail({ navigation, route }) {
           message={`This week’s target is ${targetMinutes} min in all. While you build up, go out less often or shorten the main part.`}
         />
       )}
-      {stepsOf(session, sessionParts(session.minutes, advice.cautions)).map((step, index) => (
+      {stepsOf(type, zoneToday(advice, type), sessionParts(session.minutes, advice.cautions)).map((step, index) => (
         <Card
           key={step.title}
           icon={`numeric-${index + 1}-circle-outline`}

@@ -21,7 +21,8 @@ const CHARTS = {
 
 export function Trends({ metrics }) {
   const profile = useProfile();
-  const [chart, setChart] = useState('weightKg');
+  const [chosen, setChart] = useState(null);
+  const chart = chosen ?? Object.keys(CHARTS).find((field) => metrics.at(-1)[field] != null) ?? 'weightKg';
   const [entries, period] = usePeriod(
     'metrics',
     metrics.filter((entry) => entry[chart] != null),

@@ -1,45 +1,27 @@
-import { calendarDateOf, isBeyondRange, METRIC_MEASURES, metricForm } from '@wendwell/core';
+import { isBeyondRange, METRIC_MEASURES, metricForm } from '@wendwell/core';
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
-import { Banner, Card, ChoiceField, Columns, DateField, FormPage, MeasureField } from '../../components/index.js';
+import { Card, ChoiceField, Columns, DayField, FormPage, MeasureField } from '../../components/index.js';
 import { DeleteEntryButton } from '../../components/sync/DeleteEntryButton/index.js';
 import { SyncNotice } from '../../components/sync/SyncNotice/index.js';
-import { BEYOND_RANGE } from '../../content/alerts.js';
+import { beyondRangeAdvice } from '../../content/alerts.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { useDevice } from '../../stores/provider.js';
-import { useProfile, useRecordActions } from '../../stores/records.js';
-import { changesBetween } from '../../utils/changes.js';
+import { useProfile } from '../../stores/records.js';
+import { useSaveEntry } from './useSaveEntry.js';
 
 const SUGAR_TYPE_CHOICES = { fasting: { label: 'Fasting' }, random: { label: 'Random' } };
 
 export function EntryForm({ entry, onSaved }) {
-  const { clock, newId } = useDevice();
+  const { clock } = useDevice();
   const profile = useProfile();
-  const { create, edit } = useRecordActions();
   // Changes are measured from the entry as it was opened, not as a sync may since have left it.
   const [opened] = useState(entry);
-  const [idsByValues] = useState(() => new Map());
-
-  // A save that seemed to fail may have reached the server, which would ignore other values under the same id.
-  async function saveNew({ recordedAt, ...values }) {
-    const key = JSON.stringify([calendarDateOf(recordedAt), values]);
-    if (!idsByValues.has(key)) idsByValues.set(key, newId());
-    await create('metrics', { id: idsByValues.get(key), recordedAt, ...values });
-    return idsByValues.get(key);
-  }
-
-  async function saveChanges(values) {
-    const changes = changesBetween(opened, values);
-    if (Object.keys(changes).length > 0 || entry.failure) await edit('metrics', entry, changes);
-    return entry.id;
-  }
-
   const form = useSchemaForm({
     ...metricForm(clock, opened),
-    save: entry ? saveChanges : saveNew,
-    onDone: (id) => onSaved(id),
+    save: useSaveEntry(entry, opened),
+    onDone: (reading) => onSaved(reading),
   });
-  const isEmergency = isBeyondRange(useWatch({ control: form.control })) && form.formState.isSubmitted;
+  const emergency = form.refused && isBeyondRange(form.refused) && beyondRangeAdvice(form.refused, profile);
   const field = (name) => ({ name, measure: METRIC_MEASURES[name], prefs: profile });
 
   return (
@@ -48,12 +30,10 @@ export function EntryForm({ entry, onSaved }) {
       icon="clipboard-pulse-outline"
       title={entry ? 'Edit entry' : 'Add entry'}
       subtitle="Fill in any of the fields"
-      notice={isEmergency ? <Banner tone="error" message={BEYOND_RANGE} /> : null}
+      notice={emergency}
     >
       {entry && <SyncNotice collection="metrics" row={entry} />}
-      <Card>
-        <DateField name="date" label="Date" />
-      </Card>
+      <DayField name="date" label="Date" />
       <Card icon="gauge" title="Blood pressure and pulse">
         <Columns>
           <MeasureField {...field('systolic')} label="Systolic" hint="The upper number" />

@@ -1,14 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { adviseExercise } from '@wendwell/core';
-import { useEffect } from 'react';
+import { alertsOnSaving } from '@wendwell/core';
+import { useEffect, useState } from 'react';
 import { ReadinessAlerts } from '../../components/exercise/ReadinessAlerts/index.js';
 import { Button, Page } from '../../components/index.js';
-import { useRule } from '../../stores/records.js';
+import { useDevice } from '../../stores/provider.js';
+import { useHealthRecords } from '../../stores/records.js';
 
-/** The advice that a saved entry calls for. With none, the page closes. */
-export function SavedAdvice({ id }) {
+/** The advice that a saved reading calls for. With none, the page closes. */
+export function SavedAdvice({ reading }) {
   const navigation = useNavigation();
-  const alerts = useRule(adviseExercise).alerts.filter(({ entry }) => entry.id === id);
+  const { clock } = useDevice();
+  const records = useHealthRecords();
+  // Worked out once, so that no sync takes it away while it is being read.
+  const [alerts] = useState(() => alertsOnSaving(reading, records, clock.now()));
   const isQuiet = alerts.length === 0;
   useEffect(() => {
     if (isQuiet) navigation.goBack();

@@ -6,7 +6,7 @@ import { SavedAdvice } from './SavedAdvice.js';
 export function HealthEntry({ route }) {
   const id = route.params?.id;
   const entry = useOpenEntry('metrics', id);
-  const [savedId, setSavedId] = useState(null);
+  const [saved, setSaved] = useState(null);
   if (id && !entry) return null;
-  return savedId ? <SavedAdvice id={savedId} /> : <EntryForm entry={entry} onSaved={setSavedId} />;
+  return saved ? <SavedAdvice reading={saved} /> : <EntryForm entry={entry} onSaved={setSaved} />;
 }

@@ -9,7 +9,7 @@ const TOPICS = [
     icon: 'clipboard-check-outline',
     points: [
       'Seven questions about the last two weeks. There are no right answers, and you can stop at any time.',
-      `${SCREENING_NOTE} It is not a validated instrument.`,
+      `${SCREENING_NOTE} It is not a validated instrument: its questions have not been clinically tested.`,
     ],
   },
   {

@@ -9,8 +9,11 @@ import { styles } from './styles.js';
 export function MoodSupport({ navigation, route }) {
   const [country] = useHelpCountry();
   const help = CRISIS_HELP[country];
+  const footer = route.params?.beforeResult && (
+    <Button variant="outline" label="Continue to your result" onPress={navigation.goBack} />
+  );
   return (
-    <Page icon="hand-heart-outline" title="Support is here" subtitle={help?.country}>
+    <Page icon="hand-heart-outline" title="Support is here" subtitle={help?.country} footer={footer}>
       <Scene name="support" style={styles.scene} />
       <Text>
         If you are struggling, or thinking about hurting yourself, you don’t have to face it alone. Wendwell tells
@@ -21,8 +24,6 @@ export function MoodSupport({ navigation, route }) {
       <Card icon="weather-sunset" title="Right now">
         <Bullets items={RIGHT_NOW} />
       </Card>
-      {/* Not in a footer: it would lie where Finish was, and a double tap would skip this page. */}
-      {route.params?.beforeResult && <Button label="Continue to your result" onPress={navigation.goBack} />}
     </Page>
   );
 }

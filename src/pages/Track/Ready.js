@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { adviseExercise } from '@wendwell/core';
 import { ReadinessAlerts } from '../../components/exercise/ReadinessAlerts/index.js';
 import { WeekCard } from '../../components/exercise/WeekCard/index.js';
-import { Button, Card, EmptyState, Page, Row, Segments, Text } from '../../components/index.js';
+import { Button, Card, EmptyState, Page, Row, Segments } from '../../components/index.js';
 import { ACTIVITIES } from '../../constants/labels.js';
-import { NO_ALERTS } from '../../content/alerts.js';
 import { LOCATION_BLOCKS } from '../../content/location.js';
 import { useDevice } from '../../stores/provider.js';
 import { useLocationAccess } from '../../stores/recording.js';
@@ -28,7 +27,7 @@ export function Ready({ type, onChoose }) {
     <StartButton type={type} advice={advice} />
   );
   return (
-    <Page icon="walk" title="Track" subtitle="Record a walk, run or ride" footer={footer}>
+    <Page key={advice.readiness} icon="walk" title="Track" subtitle="Record a walk, run or ride" footer={footer}>
       {block ? (
         <Card>
           <EmptyState
@@ -43,9 +42,7 @@ export function Ready({ type, onChoose }) {
           <Segments label="Activity" choices={ACTIVITIES} value={type} onChange={onChoose} />
           <ReadinessAlerts alerts={advice.alerts} />
           {access === 'foreground' && <LocationNotice />}
-          <SafeZoneCard type={type} advice={advice}>
-            {advice.readiness === 'go' && <Text variant="subtitle">{NO_ALERTS}</Text>}
-          </SafeZoneCard>
+          {advice.readiness !== 'wait' && <SafeZoneCard title="Your safe zone" type={type} advice={advice} />}
         </>
       )}
       <Row
@@ -54,7 +51,7 @@ export function Ready({ type, onChoose }) {
         caption={plural(savedCount, 'saved session')}
         onPress={() => navigation.navigate('History')}
       />
-      <WeekCard advice={advice} />
+      <WeekCard advice={advice} tellsReadiness />
     </Page>
   );
 }

@@ -1,18 +1,15 @@
+import { zoneToday } from '@wendwell/core';
 import { memo } from 'react';
 import { ZoneLine } from '../../components/exercise/ZoneLine/index.js';
-import { Card, Text, Well } from '../../components/index.js';
+import { Card, Text } from '../../components/index.js';
 import { STOP_SIGNS } from '../../content/cautions.js';
+import { ASK_YOUR_DOCTOR } from '../../content/exercise.js';
 
-export const SafeZoneCard = memo(function SafeZoneCard({ type, advice, children }) {
-  const { readiness, sessions, zones } = advice;
-  // A reading that asks for care, or a type outside the plan, leaves only the gentlest zone.
-  const zone = (readiness === 'go' && sessions.find((session) => session.type === type)?.zone) || 1;
+export const SafeZoneCard = memo(function SafeZoneCard({ title, type, advice }) {
   return (
-    <Card icon="heart-outline" title={readiness === 'wait' ? 'If you still go, keep it easy' : 'Your safe zone'}>
-      <Well>
-        <ZoneLine zone={zones[zone - 1]} />
-      </Well>
-      {children}
+    <Card icon="heart-outline" title={title}>
+      <ZoneLine zone={advice.zones[zoneToday(advice, type) - 1]} />
+      {advice.needsClearance && <Text variant="label">{ASK_YOUR_DOCTOR}</Text>}
       <Text variant="subtitle">{STOP_SIGNS}</Text>
     </Card>
   );

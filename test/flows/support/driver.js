@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { PASSWORD } from '../../../dev/sample/logins.js';
 import { addLogin } from '../../../dev/sample/seed.js';
 import { aMetric } from '../../../server/test/support/rows.js';
+import { DOUBLE_TAP_MS, isSecondTap } from '../../../src/utils/taps.js';
 
 /** An onboarded account: a woman of 165 cm and 70 kg, unless told otherwise. */
 export const addPerson = (site, { age = 30, account, profile, entries, ...rest } = {}) =>
@@ -21,6 +22,23 @@ export const addPerson = (site, { age = 30, account, profile, entries, ...rest }
 export function driverOf(page, site) {
   const byRole = (role) => (name) => page.getByRole(role, { name, exact: true }).last();
 
+  let lastTap = {};
+
+  /** Waits, if a tap on this control now would count as the second half of a double tap. */
+  async function aimAt(control) {
+    await control.click({ trial: true });
+    const { x, y, width, height } = await control.boundingBox();
+    const tap = { x: x + width / 2, y: y + height / 2, time: Date.now() };
+    if (isSecondTap(lastTap, tap)) await page.waitForTimeout(DOUBLE_TAP_MS);
+    return tap;
+  }
+
+  async function press(control) {
+    const tap = await aimAt(control);
+    await control.click();
+    lastTap = { ...tap, time: Date.now() };
+  }
+
   const app = {
     page,
     button: byRole('button'),
@@ -32,12 +50,33 @@ export function driverOf(page, site) {
     // Tabs that are not in front stay in the document, hidden from assistive technology only.
     text: (text) => page.getByText(text).and(page.locator(':visible:not([aria-hidden=true] *, aside *)')),
 
-    tap: (name) => app.button(name).click(),
+    tap: (name) => press(app.button(name)),
     back: () => app.tap('Go back'),
-    choose: (name) => byRole('radio')(name).click(),
-    tick: (name) => byRole('checkbox')(name).click(),
-    openTab: (name) => byRole('tab')(name).click(),
-    confirm: (name) => app.dialog().getByRole('button', { name, exact: true }).click(),
+    choose: (name) => press(byRole('radio')(name)),
+    tick: (name) => press(byRole('checkbox')(name)),
+    openTab: (name) => press(byRole('tab')(name)),
+    confirm: (name) => press(app.dialog().getByRole('button', { name, exact: true })),
+
+    /** The taps are stamped 200 ms apart, so a slow machine can't stretch them into two. */
+    async doubleTap(name) {
+      const { x, y } = await aimAt(app.button(name));
+      const devTools = await page.context().newCDPSession(page);
+      const start = Date.now();
+      for (const afterMs of [0, 200]) {
+        for (const type of ['mousePressed', 'mouseReleased']) {
+          await devTools.send('Input.dispatchMouseEvent', {
+            type,
+            x,
+            y,
+            button: 'left',
+            clickCount: 1,
+            timestamp: (start + afterMs) / 1000,
+          });
+        }
+        await page.waitForTimeout(DOUBLE_TAP_MS);
+      }
+    },
+
     async fill(fields) {
       for (const [name, value] of Object.entries(fields)) await app.input(name).fill(String(value));
     },
@@ -87,7 +126,7 @@ export function driverOf(page, site) {
     async answer(answers) {
       for (const [index, answer] of answers.entries()) {
         if (index > 0) await app.tap('Next');
-        await page.getByRole('radio').nth(answer).click();
+        await press(page.getByRole('radio').nth(answer));
       }
     },
 

@@ -1,17 +1,18 @@
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { Icon } from '../Icon/index.js';
+import { Tappable } from '../Tappable/index.js';
 import { Text } from '../Text/index.js';
 import { LOOKS, styles } from './styles.js';
 
 export function Button({ label, icon, variant = 'primary', busy = false, disabled = false, onPress, style, ...props }) {
   const { ink, fill, pressedFill, edge = fill } = LOOKS[disabled ? 'disabled' : variant];
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={({ pressed }) => [
         styles.button,
         { backgroundColor: pressed ? pressedFill : fill, borderColor: edge },
@@ -23,6 +24,6 @@ export function Button({ label, icon, variant = 'primary', busy = false, disable
       <Text variant="strong" color={ink} centred>
         {label}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,6 +1,7 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { colors, faint } from '../../../constants/theme.js';
 import { Icon, IconTile } from '../Icon/index.js';
+import { Tappable } from '../Tappable/index.js';
 import { Text } from '../Text/index.js';
 import { styles } from './styles.js';
 
@@ -31,13 +32,9 @@ export function FigureCard({ icon, color = colors.accent, label, value, caption,
     );
   }
   return (
-    <Pressable
-      role="button"
-      onPress={() => onPress()}
-      style={({ pressed }) => [frame, styles.lying, pressed && styles.pressed]}
-    >
+    <Tappable role="button" onPress={onPress} style={({ pressed }) => [frame, styles.lying, pressed && styles.pressed]}>
       {content}
       <Icon name="chevron-right" size={24} color={colors.control} />
-    </Pressable>
+    </Tappable>
   );
 }

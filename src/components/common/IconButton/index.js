@@ -1,16 +1,17 @@
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { colors } from '../../../constants/theme.js';
 import { Icon } from '../Icon/index.js';
+import { Tappable } from '../Tappable/index.js';
 import { styles } from './styles.js';
 
 /** `variant` is `tile`, `round` or `bare`. */
-export function IconButton({ icon, label, variant = 'tile', busy = false, onPress }) {
+export function IconButton({ icon, label, variant = 'tile', busy = false, ...tappable }) {
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       aria-busy={busy}
-      onPress={() => onPress()}
+      {...tappable}
       style={({ pressed }) => [styles.button, styles[variant], pressed && styles.pressed]}
     >
       {busy ? (
@@ -18,6 +19,6 @@ export function IconButton({ icon, label, variant = 'tile', busy = false, onPres
       ) : (
         <Icon name={icon} size={24} color={colors.control} />
       )}
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,12 +1,13 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { colors } from '../../../constants/theme.js';
 import { Icon, IconTile } from '../Icon/index.js';
+import { Tappable } from '../Tappable/index.js';
 import { Text } from '../Text/index.js';
 import { styles } from './styles.js';
 
 export function Row({ icon, picture, title, caption, badge, onPress }) {
   return (
-    <Pressable role="button" onPress={() => onPress()} style={({ pressed }) => [styles.row, pressed && styles.pressed]}>
+    <Tappable role="button" onPress={onPress} style={({ pressed }) => [styles.row, pressed && styles.pressed]}>
       {picture ?? <IconTile name={icon} size={38} round />}
       <View style={styles.middle}>
         <View style={styles.words}>
@@ -16,6 +17,6 @@ export function Row({ icon, picture, title, caption, badge, onPress }) {
         {badge}
       </View>
       <Icon name="chevron-right" size={24} color={colors.control} />
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,6 +1,7 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { colors } from '../../../constants/theme.js';
 import { Icon } from '../Icon/index.js';
+import { Tappable } from '../Tappable/index.js';
 import { Text } from '../Text/index.js';
 import { styles } from './styles.js';
 
@@ -12,7 +13,7 @@ export function Segments({ label, choices, value, onChange, chips }) {
         const chosen = key === String(value);
         const ink = chosen ? colors.onControl : colors.control;
         return (
-          <Pressable
+          <Tappable
             key={key}
             role="radio"
             aria-label={choice.label}
@@ -29,7 +30,7 @@ export function Segments({ label, choices, value, onChange, chips }) {
             <Text variant="strong" color={ink} centred>
               {choice.label}
             </Text>
-          </Pressable>
+          </Tappable>
         );
       })}
     </View>

@@ -21,13 +21,14 @@ export function ReadinessAlerts({ alerts, offersReading = true }) {
       `You recorded ${READING_TEXT[field](entry, profile)} on ${formatDateTime(entry.recordedAt)}.`,
       ALERT_ADVICE[id].advice,
       ...milder.map((alert) => ALERT_ADVICE[alert.id].afterwards),
+      ALERT_ADVICE[id].emergency,
     ];
     return (
       <Banner
         key={field}
         tone={tone}
         title={`${label}: ${ALERT_ADVICE[id].finding}`}
-        message={sentences.join(' ')}
+        message={sentences.join(' ').trim()}
         action={offersReading && index === 0 ? newReading : null}
       />
     );

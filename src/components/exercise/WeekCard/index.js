@@ -1,5 +1,5 @@
-import { NO_ALERTS } from '../../../content/alerts.js';
 import { Badge, Bar, Card, Text } from '../../index.js';
+import { QuietReadiness } from '../QuietReadiness/index.js';
 
 export function WeekCard({ advice, caption, tellsReadiness }) {
   const { doneMinutes, targetMinutes } = advice.week;
@@ -13,7 +13,7 @@ export function WeekCard({ advice, caption, tellsReadiness }) {
       <Text variant="value">{`${doneMinutes} of ${targetMinutes} min`}</Text>
       <Bar share={doneMinutes / targetMinutes} />
       <Text variant="caption">{['Counts tracked minutes only.', caption, ramp].filter(Boolean).join(' ')}</Text>
-      {tellsReadiness && advice.readiness === 'go' && <Text variant="subtitle">{NO_ALERTS}</Text>}
+      {tellsReadiness && <QuietReadiness advice={advice} />}
     </Card>
   );
 }

@@ -10,9 +10,7 @@ export function FormPage({ form, submitLabel = 'Save', notice, children, ...head
   const hasErrors = Object.keys(errors).length > 0;
   const footer = (
     <>
-      {notice ?? (
-        <Banner tone="error" message={hasErrors ? 'Check the fields marked in red.' : form.problem?.message} />
-      )}
+      <Banner tone="error" message={hasErrors ? notice || 'Check the fields marked in red.' : form.problem?.message} />
       <Button label={submitLabel} busy={form.busy} onPress={form.submit} />
     </>
   );

@@ -26,9 +26,13 @@ export function MeasureField({ name, label, hint, measure, prefs, style }) {
     onChange(readBoxes(measure, next, prefs));
   }
 
-  const isOutOfRange = error?.type === 'too_small' || error?.type === 'too_big';
+  function explain({ type: kind, message }) {
+    if (kind === 'too_small' || kind === 'too_big') return rangeMessage(measure, prefs);
+    return units.length === 2 && typeof value === 'string' ? 'Enter whole feet, and inches under 12.' : message;
+  }
+
   return (
-    <Field label={label} hint={hint} error={isOutOfRange ? rangeMessage(measure, prefs) : error?.message} style={style}>
+    <Field label={label} hint={hint} error={error && explain(error)} style={style}>
       <Inline>
         {units.map((unit, index) => (
           <Input

@@ -1,6 +1,7 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { colors } from '../../../constants/theme.js';
 import { Icon } from '../../common/Icon/index.js';
+import { Tappable } from '../../common/Tappable/index.js';
 import { Text } from '../../common/Text/index.js';
 import { styles } from './styles.js';
 
@@ -16,7 +17,7 @@ export function OptionList({ label, choices, value, onChange }) {
       {Object.entries(choices).map(([key, choice]) => {
         const chosen = many ? value.includes(key) : key === String(value);
         return (
-          <Pressable
+          <Tappable
             key={key}
             role={role}
             aria-checked={chosen}
@@ -28,7 +29,7 @@ export function OptionList({ label, choices, value, onChange }) {
               {choice.hint && <Text variant="subtitle">{choice.hint}</Text>}
             </View>
             <Icon name={MARKS[role][Number(chosen)]} size={24} color={chosen ? colors.control : colors.inputEdge} />
-          </Pressable>
+          </Tappable>
         );
       })}
     </View>

@@ -1,6 +1,7 @@
-import { Platform, Pressable, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { colors } from '../../../constants/theme.js';
 import { Icon } from '../../common/Icon/index.js';
+import { Tappable } from '../../common/Tappable/index.js';
 import { Text } from '../../common/Text/index.js';
 import { styles } from './styles.js';
 
@@ -10,7 +11,7 @@ const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 function Tab({ name, icon, isCentre, active, onPress }) {
   const ink = active ? colors.tabActive : colors.tabIdle;
   return (
-    <Pressable
+    <Tappable
       role={TAB_ROLE}
       aria-label={name}
       aria-selected={active}
@@ -28,7 +29,7 @@ function Tab({ name, icon, isCentre, active, onPress }) {
           {name}
         </Text>
       </View>
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -14,12 +14,12 @@ export function CheckSummary({ check }) {
         <Badge {...bandBadge(check)} />
       </Inline>
       <Bar share={check.score / HIGHEST_SCORE} />
-      {previous && (
-        <Text variant="label">{`${changeInWords(check.score, previous.score)} your check on ${formatDate(previous.takenAt)}.`}</Text>
-      )}
       {adviceFor(check).map((advice) => (
         <Text key={advice}>{advice}</Text>
       ))}
+      {previous && (
+        <Text variant="label">{`${changeInWords(check.score, previous.score)} your check on ${formatDate(previous.takenAt)}.`}</Text>
+      )}
       <Text variant="caption">{`A higher score means a harder two weeks. ${SCREENING_NOTE}`}</Text>
     </Card>
   );

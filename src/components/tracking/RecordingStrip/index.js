@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { Pressable } from 'react-native';
 import { ACTIVITIES } from '../../../constants/labels.js';
 import { colors } from '../../../constants/theme.js';
 import { useLocationAccess, useRecording } from '../../../stores/recording.js';
 import { useProfile } from '../../../stores/records.js';
 import { formatDistance } from '../../../utils/format.js';
+import { Tappable } from '../../common/Tappable/index.js';
 import { Icon, Text } from '../../index.js';
 import { styles } from './styles.js';
 
@@ -27,7 +27,7 @@ export function RecordingStrip() {
   );
   if (!text) return null;
   return (
-    <Pressable
+    <Tappable
       role="button"
       onPress={() => navigation.navigate('Track')}
       style={({ pressed }) => [styles.strip, pressed && styles.pressed]}
@@ -37,6 +37,6 @@ export function RecordingStrip() {
         {text}
       </Text>
       <Icon name="chevron-right" size={24} color={colors.onControl} />
-    </Pressable>
+    </Tappable>
   );
 }

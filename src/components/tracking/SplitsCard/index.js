@@ -22,7 +22,7 @@ export function SplitsCard({ type, route }) {
       icon="chart-gantt"
       title="Splits"
       titleColor={colors.heading}
-      aside={<Text variant="caption">Longer is faster</Text>}
+      aside={<Text variant="caption">A longer bar is faster</Text>}
     >
       {splits.map((split, index) => (
         <Stack key={index} gap="xs">
