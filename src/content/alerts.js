@@ -10,9 +10,9 @@ const GENTLY = {
 /** The advice for each of core's readiness alerts. `afterwards` is its wording when it follows a graver one. */
 export const ALERT_ADVICE = {
   pregnancy_severe_pressure: {
-    finding: 'get urgent care for your blood pressure',
-    advice: 'That is very high for pregnancy. Don’t exercise until your midwife or doctor says that you can.',
-    emergency: 'Call your maternity unit or your emergency number now.',
+    finding: 'your blood pressure needs urgent care',
+    advice:
+      'That is very high for pregnancy. Call your maternity unit or your emergency number now. Don’t exercise until your midwife or doctor says that you can.',
   },
   pregnancy_high_pressure: {
     finding: 'your blood pressure is high for pregnancy',
@@ -47,7 +47,10 @@ export const ALERT_ADVICE = {
   fast_pulse: { finding: 'your resting heart rate is fast', ...GENTLY },
 };
 
-export const ALERT_LEVELS = { wait: { label: 'Wait', tone: 'error' }, care: { label: 'Take care', tone: 'warning' } };
+export const ALERT_LEVELS = {
+  wait: { label: 'Wait to exercise', tone: 'error' },
+  care: { label: 'Take care', tone: 'warning' },
+};
 
 export function beyondRangeAdvice({ bloodSugarMgDl }, prefs) {
   const isSugar = isBeyondRange({ bloodSugarMgDl });

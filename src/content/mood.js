@@ -89,7 +89,7 @@ export function bandBadge(check) {
   const { label, tone } = BANDS[check.band];
   if (check.selfHarmFlag && check.band === 'good') return { label: 'Support advised', tone: 'accent' };
   if (check.selfHarmFlag && check.band === 'mild') return { label: 'Mild, support advised', tone: 'accent' };
-  return isUneven(check) ? { label: 'Low total', tone: 'info' } : { label, tone };
+  return isUneven(check) ? { label: 'Lowest band', tone: 'info' } : { label, tone };
 }
 
 export function adviceFor(check) {

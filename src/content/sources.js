@@ -3,7 +3,7 @@ export const ADVICE_SOURCES = [
     title: 'General guidance',
     icon: 'information-outline',
     points: [
-      'Wendwell applies published guidelines to what you enter. It can’t examine you, and no clinician has reviewed its rules.',
+      'Wendwell’s rules are adapted from published guidelines. It can’t examine you, and no clinician has reviewed its rules.',
       'What your own doctor tells you comes first.',
     ],
   },
@@ -21,7 +21,7 @@ export const ADVICE_SOURCES = [
     title: 'Readings',
     icon: 'gauge',
     points: [
-      'Very high blood pressure: American Heart Association. Wendwell asks you to wait from 180/110, a little below their 180/120.',
+      'Very high blood pressure: American Heart Association. Their limit is 180/120. Waiting from 180/110 is Wendwell’s own, more careful choice.',
       'Low and high blood sugar: American Diabetes Association. A sugar reading counts for three hours.',
     ],
   },

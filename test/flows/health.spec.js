@@ -47,7 +47,7 @@ test('check 11: an entry saved offline is pending, outlives a restart, and uploa
 test('a very high pressure says wait at once, on Home and before Start, until a lower one clears it', async ({
   app,
 }) => {
-  const wait = 'Wait: your blood pressure is very high';
+  const wait = 'Wait to exercise: your blood pressure is very high';
   await openHealthData(app, { age: 62, profile: { conditions: ['hypertension'] } });
   await addEntry(app, pressure(184, 112));
   await expect(app.text(wait)).toBeVisible();

@@ -1,5 +1,5 @@
 import { WORKER } from '../../server/test/support/client.js';
-import { aMood, anActivity } from '../../server/test/support/rows.js';
+import { aMood, anActivity, anArticle } from '../../server/test/support/rows.js';
 import { expect, test } from './support/fixtures.js';
 
 const COORDINATOR = { account: WORKER, isCoordinator: true };
@@ -88,6 +88,40 @@ test('an article is published, read, read again offline, and goes once unpublish
   await app.back();
   await app.setWorld({ online: true });
   await expect(app.button(/^Nap well/)).toHaveCount(0);
+});
+
+test('a long list of requests pages on, keeps its place, and takes a double tap as one', async ({ app, site }) => {
+  await site.sql(`
+    WITH added AS (
+      INSERT INTO users (email, password_hash, verified, name, birth_date)
+      SELECT n || '@example.com', '', true, 'Starter ' || n, '1990-01-01' FROM generate_series(100, 219) n RETURNING id, name
+    )
+    INSERT INTO worker_requests (user_id, employee_no, unit) SELECT id, '555555', 'Launch' FROM added ORDER BY name`);
+  await openDesk(app, /^Requests/);
+  await app.page.mouse.move(195, 400);
+  await expect(async () => {
+    await app.page.mouse.wheel(0, 300);
+    await expect(app.button('Approve Starter 165')).toBeAttached({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+
+  await app.doubleTap('Approve Starter 164');
+  await expect(app.button('Approve Starter 165')).toBeInViewport();
+  await expect(app.text('Starter 164 is approved.')).toBeVisible();
+  const requests = await site.sql(`DELETE FROM worker_requests WHERE unit = 'Launch' RETURNING status`);
+  expect(requests.filter(({ status }) => status === 'approved')).toHaveLength(1);
+});
+
+test('our picture stands in for a cover that fails to load', async ({ app, page }) => {
+  await page.route('https://covers.example/*', (route) =>
+    route.request().url().endsWith('Sound') ? route.fulfill({ path: 'assets/icon.png' }) : route.abort(),
+  );
+  const { api } = await app.openAs(COORDINATOR);
+  const pictures = { Sound: 0, Broken: 1 };
+  for (const title of Object.keys(pictures))
+    await api.createArticle(anArticle({ title, coverUrl: `https://covers.example/${title}`, published: true }));
+  await app.tap(/^Learn/);
+  for (const [title, count] of Object.entries(pictures))
+    await expect(app.button(`${title} Exercise`).locator('svg')).toHaveCount(count);
 });
 
 test('check 12: deleting needs a connection, and then leaves nothing on the phone', async ({ app, page }) => {

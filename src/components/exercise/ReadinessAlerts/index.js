@@ -17,18 +17,18 @@ export function ReadinessAlerts({ alerts, offersReading = true }) {
   return [...new Set(alerts.map(({ reads }) => reads))].map((field, index) => {
     const [{ id, level, entry }, ...milder] = alerts.filter(({ reads }) => reads === field);
     const { label, tone } = ALERT_LEVELS[level];
-    const sentences = [
+    const { finding, advice, emergency } = ALERT_ADVICE[id];
+    const paragraphs = [
       `You recorded ${READING_TEXT[field](entry, profile)} on ${formatDateTime(entry.recordedAt)}.`,
-      ALERT_ADVICE[id].advice,
-      ...milder.map((alert) => ALERT_ADVICE[alert.id].afterwards),
-      ALERT_ADVICE[id].emergency,
+      [advice, ...milder.map((alert) => ALERT_ADVICE[alert.id].afterwards)].join(' '),
+      emergency,
     ];
     return (
       <Banner
         key={field}
         tone={tone}
-        title={`${label}: ${ALERT_ADVICE[id].finding}`}
-        message={sentences.join(' ').trim()}
+        title={`${label}: ${finding}`}
+        message={paragraphs.filter(Boolean).join('\n\n')}
         action={offersReading && index === 0 ? newReading : null}
       />
     );
