@@ -19,7 +19,8 @@ const SYSTEM_CLOCK = { now: () => new Date() };
 /** The API, ready to listen. */
 export function buildApp(settings, clock = SYSTEM_CLOCK) {
   const app = Fastify({
-    logger: { serializers: { err: errorForLog } },
+    // pino's own writer retries a failed write for ever at exit.
+    logger: { stream: process.stdout, serializers: { err: errorForLog } },
     // Even the fact that someone saved a mood check is private, so requests are not logged.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LIMITS.bodyBytes,

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
-import { setMaxListeners } from 'node:events';
+import { spawn } from 'node:child_process';
+import { once, setMaxListeners } from 'node:events';
+import { open } from 'node:fs/promises';
 import { request } from 'node:http';
 import { after, test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
@@ -104,6 +106,19 @@ test('one user’s stalled uploads hold up nobody else’s', { timeout: 30_000 }
   await other.api.get('/profile');
   await answered(201, other.api.post('/activities', anActivity()));
   for (const upload of stalled) upload.destroy();
+});
+
+test('a server whose log can’t be written, as when its terminal has closed, exits and doesn’t spin', async () => {
+  const readOnly = await open(import.meta.filename);
+  const options = {
+    env: { ...backend.settings, PORT: 0 },
+    stdio: ['ignore', readOnly.fd, 'ignore'],
+    timeout: 30_000,
+    killSignal: 'SIGKILL',
+  };
+  const [, signal] = await once(spawn(process.execPath, [`${import.meta.dirname}/../main.js`], options), 'exit');
+  await readOnly.close();
+  assert.equal(signal, null);
 });
 
 test('SIGTERM lets the requests under way finish', { timeout: 20_000 }, async (context) => {
