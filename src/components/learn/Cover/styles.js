@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { radius } from '../../../constants/theme.js';
+import { colors, radius } from '../../../constants/theme.js';
 
 export const styles = StyleSheet.create({
-  cover: { width: '100%', aspectRatio: 1.6, borderRadius: radius.md, overflow: 'hidden' },
+  cover: { width: '100%', aspectRatio: 1.6, borderRadius: radius.md, overflow: 'hidden', backgroundColor: colors.tile },
   small: { width: 56, aspectRatio: 1 },
 });
