@@ -87,6 +87,16 @@ test('deleting a coordinator’s account leaves no row of theirs, but their arti
   });
 });
 
+test('calls that arrive together are each answered as their own user', async () => {
+  const callers = [await join(backend), { api: clientOf(backend, 'no-such-token') }, await join(backend)];
+  const turns = Array(30).fill(callers).flat();
+  const replies = await Promise.all(turns.map(({ api }) => api.get('/profile')));
+  assert.deepEqual(
+    replies.map(({ data }) => data.id),
+    turns.map(({ userId }) => userId),
+  );
+});
+
 test('a deleted entry leaves only its id', async () => {
   const user = await join(backend);
   const ids = await addHealthData(user);
