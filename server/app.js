@@ -7,7 +7,7 @@ import { errorForLog, sendError } from './errors.js';
 import { createMailer } from './mailer.js';
 import { articleRoutes } from './modules/articles/routes.js';
 import { authRoutes } from './modules/auth/routes.js';
-import { createAccessCheck } from './modules/auth/sessions.js';
+import { requireAccess } from './modules/auth/sessions.js';
 import { entryRoutes } from './modules/entries/routes.js';
 import { goalRoutes } from './modules/goal/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
@@ -57,7 +57,7 @@ export function buildApp(settings, clock = SYSTEM_CLOCK) {
 
   app.register(async (api) => {
     api.decorateRequest('userId', null);
-    api.addHook('onRequest', createAccessCheck(app.db));
+    api.addHook('onRequest', requireAccess);
     api.register(healthRoutes);
     api.register(authRoutes);
     api.register(profileRoutes);

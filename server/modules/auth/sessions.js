@@ -1,6 +1,5 @@
 import { hash, randomBytes } from 'node:crypto';
 import { LIMITS } from '@wendwell/core';
-import DataLoader from 'dataloader';
 import { Refusal } from '../../errors.js';
 
 const IS_LIVE = `used_at > now() - interval '${LIMITS.idleSessionDays} days'`;
@@ -32,32 +31,20 @@ export async function requireCoordinator({ server, userId }) {
   if (!(await isCoordinator(server.db, userId))) throw new Refusal(403, 'Only coordinators can do that.');
 }
 
-/** Requests that arrive together share one query. Nothing is cached, so an ended session ends at once. */
-function createSessionFinder(db) {
-  async function findAll(tokenHashes) {
-    const sessions = await db.all(
-      `SELECT token_hash AS hash, user_id AS "userId", used_at < now() - interval '1 hour' AS stale
-       FROM sessions WHERE token_hash = ANY($1) AND ${IS_LIVE}`,
-      [tokenHashes],
-    );
-    const byHash = new Map(sessions.map((session) => [session.hash.toString('hex'), session]));
-    return tokenHashes.map((tokenHash) => byHash.get(tokenHash.toString('hex')));
-  }
-  return new DataLoader(findAll, { cache: false, batchScheduleFn: setImmediate });
-}
-
 /** Every route needs a session, unless its `config.access` is `public`. `coordinator` needs the flag too. */
-export function createAccessCheck(db) {
-  const sessions = createSessionFinder(db);
-  return async (request, reply) => {
-    reply.header('cache-control', 'no-store');
-    const { access } = request.routeOptions.config;
-    if (access === 'public') return;
-    const tokenHash = hashOf(tokenOf(request));
-    const session = await sessions.load(tokenHash);
-    if (!session) throw signedOut();
-    if (session.stale) await db.run('UPDATE sessions SET used_at = now() WHERE token_hash = $1', [tokenHash]);
-    request.userId = session.userId;
-    if (access === 'coordinator') await requireCoordinator(request);
-  };
+export async function requireAccess(request, reply) {
+  reply.header('cache-control', 'no-store');
+  const { access } = request.routeOptions.config;
+  if (access === 'public') return;
+  const { db } = request.server;
+  const tokenHash = hashOf(tokenOf(request));
+  const session = await db.one(
+    `SELECT user_id AS "userId", used_at < now() - interval '1 hour' AS stale
+     FROM sessions WHERE token_hash = $1 AND ${IS_LIVE}`,
+    [tokenHash],
+  );
+  if (!session) throw signedOut();
+  if (session.stale) await db.run('UPDATE sessions SET used_at = now() WHERE token_hash = $1', [tokenHash]);
+  request.userId = session.userId;
+  if (access === 'coordinator') await requireCoordinator(request);
 }
