@@ -5,6 +5,7 @@ import { open } from 'node:fs/promises';
 import { request } from 'node:http';
 import { after, test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
+import pg from 'pg';
 import { startBackend, startServer } from './support/backend.js';
 import { answered, clientOf, join, signUpDetails } from './support/client.js';
 import { aMetric, anActivity, aRoute } from './support/rows.js';
@@ -20,16 +21,19 @@ async function anotherServer(context) {
   return server;
 }
 
-/** Uploads 40 routes at once, and causes `fault` as the fifth is acknowledged. */
+/** Eight senders upload routes until they fail, and `fault` strikes as the tenth is acknowledged. */
 async function uploadThrough(api, fault) {
-  const rows = Array.from({ length: 40 }, () => anActivity({ route: aRoute(1000) }));
-  const acknowledged = [];
-  async function upload(row) {
+  const [rows, acknowledged] = [[], []];
+  async function keepSending() {
+    const row = anActivity({ route: aRoute(1000) });
+    rows.push(row);
     const reply = await api.post('/activities', row).catch(() => null);
-    assert.ok(!reply || reply.status === 201 || reply.status >= 500, 'An outage must not look like a refusal');
-    if (reply?.status === 201 && acknowledged.push(row) === 5) await fault();
+    if (!reply) return;
+    assert.equal(reply.status, 201);
+    if (acknowledged.push(row) === 10) await fault();
+    await keepSending();
   }
-  await Promise.all(rows.map(upload));
+  await Promise.all(Array.from({ length: 8 }, keepSending));
   return { rows, acknowledged };
 }
 
@@ -42,18 +46,15 @@ async function assertRecovers(api, { rows, acknowledged }) {
   assert.deepEqual(await stored(), idsOf(rows));
 }
 
-/** Locks the users table for a second, and resolves once a request is waiting on it. */
-async function holdUpARequest(start = () => {}) {
-  const isWaiting = async (type) =>
-    (
-      await backend.sql('SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = $1', [
-        type,
-      ])
-    ).length > 0;
-  backend.sql('BEGIN; LOCK users; SELECT pg_sleep(1); COMMIT');
-  while (!(await isWaiting('Timeout'))) await setTimeout(5);
+/** Locks the users table, and resolves to the way to unlock it once a request is waiting on it. */
+async function holdUpARequest(start) {
+  const locker = new pg.Client(backend.databaseUrl);
+  await locker.connect();
+  await locker.query('BEGIN; LOCK users');
   start();
-  while (!(await isWaiting('Lock'))) await setTimeout(5);
+  const waiting = `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+  while ((await backend.sql(waiting)).length === 0) await setTimeout(5);
+  return () => locker.end();
 }
 
 test('a server killed during uploads has every acknowledged one, once', async (context) => {
@@ -69,10 +70,13 @@ test('a server whose database connections are cut recovers unaided', { timeout: 
   await answered(201, api.post('/activities', acknowledged));
 
   let underWay;
-  await holdUpARequest(() => (underWay = Promise.all([api.post('/activities', caught), api.put('/profile', {})])));
+  const unlock = await holdUpARequest(
+    () => (underWay = Promise.all([api.post('/activities', caught), api.put('/profile', {})])),
+  );
   await backend.sql(
     `SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = current_database() AND application_name = 'wendwell'`,
   );
+  await unlock();
   const statuses = (await underWay).map(({ status }) => status);
   assert.ok(statuses.includes(500) && !statuses.includes(401), String(statuses));
   await assertRecovers(api, { rows: [acknowledged, caught], acknowledged: [acknowledged] });
@@ -125,9 +129,19 @@ test('SIGTERM lets the requests under way finish', { timeout: 20_000 }, async (c
   const { token } = await join(backend);
   const server = await anotherServer(context);
   let underWay;
-  await holdUpARequest(() => (underWay = clientOf(server, token).post('/metrics', aMetric())));
-  assert.equal(await server.stop('SIGTERM'), 0);
+  const unlock = await holdUpARequest(() => (underWay = clientOf(server, token).post('/metrics', aMetric())));
+  const stopped = server.stop('SIGTERM');
+  while (
+    (
+      await clientOf(server)
+        .get('/health')
+        .catch(() => null)
+    )?.status === 200
+  )
+    await setTimeout(5);
+  await unlock();
   await answered(201, underWay);
+  assert.equal(await stopped, 0);
 });
 
 for (const mode of ['down', 'hanging']) {

@@ -29,7 +29,9 @@ export function driverOf(page, site) {
     await control.click({ trial: true });
     const { x, y, width, height } = await control.boundingBox();
     const tap = { x: x + width / 2, y: y + height / 2, time: Date.now() };
-    if (isSecondTap(lastTap, tap)) await page.waitForTimeout(DOUBLE_TAP_MS);
+    const clamp = (value, from, size) => Math.min(Math.max(value, from), from + size);
+    const nearest = { ...tap, x: clamp(lastTap.x, x, width), y: clamp(lastTap.y, y, height) };
+    if (isSecondTap(lastTap, nearest)) await page.waitForTimeout(DOUBLE_TAP_MS);
     return tap;
   }
 
