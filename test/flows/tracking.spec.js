@@ -121,5 +121,6 @@ test('the live screen says why it is not counting', async ({ app }) => {
   for (const [world, text] of states) {
     await app.setWorld(world);
     await expect(app.text(text)).toBeVisible();
+    if (/off$/.test(text)) await expect(app.text(/^Recording$|signal$/)).toHaveCount(0);
   }
 });

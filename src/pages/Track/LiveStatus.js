@@ -17,6 +17,8 @@ export function LiveStatus({ session, now }) {
     );
   }
 
+  if (!allowed) return null;
+
   const isStill = counts && session.odometer.speedMps === 0 && now - session.changedAt > SETTING_OFF_MS;
   return (
     <>
@@ -24,7 +26,7 @@ export function LiveStatus({ session, now }) {
         {isStill ? <Badge tone="warning" label="Not moving" /> : <Badge tone="accent" label="Recording" />}
         <Badge tone={tone} label={label} />
       </Inline>
-      {allowed && <Banner tone={tone} icon="satellite-variant" message={note} />}
+      <Banner tone={tone} icon="satellite-variant" message={note} />
     </>
   );
 }
