@@ -18,7 +18,13 @@ function createServices(device) {
     /** Keeps records and recording up to date while the app is open. Returns the way to stop. */
     attend() {
       wake();
-      const subscriptions = [device.onForeground(wake), device.network.subscribe((connected) => connected && wake())];
+      // The network's first report is no change, and the waking above already covers it.
+      let isFirstReport = true;
+      function onNetwork(connected) {
+        if (connected && !isFirstReport) wake();
+        isFirstReport = false;
+      }
+      const subscriptions = [device.onForeground(wake), device.network.subscribe(onNetwork)];
       return () => subscriptions.forEach((unsubscribe) => unsubscribe());
     },
 

@@ -20,7 +20,7 @@ export function createLocationAccess({ location, storage }) {
   }
 
   async function check() {
-    const stored = await shelf.read('location-answer');
+    const stored = lastAnswer ?? (await shelf.read('location-answer'));
     lastAnswer ??= stored;
     const permissions = await location.permissions();
     const access = summarise(permissions);

@@ -23,6 +23,21 @@ test('two offline walks on one day are two rows after reconnecting', async () =>
   stopAttending();
 });
 
+test('opening the app refreshes once, also when the network first reports late', async () => {
+  let report;
+  const subscribe = (listener) => {
+    report = listener;
+    return () => {};
+  };
+  const { server, phone } = await signedInPhone({ network: { subscribe } });
+  server.calls.length = 0;
+  phone.boot().services.attend();
+  await settle();
+  report(true);
+  await settle();
+  assert.equal(server.calls.filter((call) => call === 'GET /profile').length, 1);
+});
+
 test('a list without an unsent walk leaves it pending', async () => {
   const { server, phone, records } = await signedInPhone();
   server.fault = failing('POST', { status: 503 });
