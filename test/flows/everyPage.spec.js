@@ -84,7 +84,11 @@ const TOURS = {
     await app.setWorld({ online: false });
     await visit('Save', 'history');
     await visit(/Pending sync/, 'history-detail', app.back);
-    await visit(/^Cycle/, 'history-detail-offline');
+    // By its whole name: the list's last ride changes as scrolling draws more rows.
+    const newestRide = app.page.getByRole('button', { name: /^Cycle/ }).first();
+    await newestRide.waitFor();
+    const lines = await newestRide.getByText(' · ').allTextContents();
+    await visit(lines.join(' '), 'history-detail-offline');
   },
 
   async 'a worrying day'({ app, see, visit, tab }) {
