@@ -14,10 +14,8 @@ import { healthRoutes } from './modules/health/routes.js';
 import { profileRoutes } from './modules/profile/routes.js';
 import { requestRoutes } from './modules/requests/routes.js';
 
-const SYSTEM_CLOCK = { now: () => new Date() };
-
 /** The API, ready to listen. */
-export function buildApp(settings, clock = SYSTEM_CLOCK) {
+export function buildApp(settings) {
   const app = Fastify({
     // pino's own writer retries a failed write for ever at exit.
     logger: { stream: process.stdout, serializers: { err: errorForLog } },
@@ -29,7 +27,7 @@ export function buildApp(settings, clock = SYSTEM_CLOCK) {
     frameworkErrors: sendError,
   });
 
-  app.decorate('clock', clock);
+  app.decorate('clock', { now: () => new Date() });
   app.decorate('mailer', createMailer(settings));
   app.decorate(
     'db',

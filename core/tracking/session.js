@@ -4,7 +4,7 @@ import { createOdometer, endStretch, takeFixes } from './odometer.js';
 
 // A session is plain data. Each step changes it in place and returns the points that its route gains.
 
-export const LONGEST_SESSION_MS = 6 * millisecondsInHour;
+const LONGEST_SESSION_MS = 6 * millisecondsInHour;
 const SHORTEST_SESSION = { seconds: 60, metres: 50 };
 const MET = { walk: 3.5, run: 9.8, cycle: 7.5 };
 

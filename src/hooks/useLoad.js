@@ -17,5 +17,5 @@ export function useLoad(load, key) {
   }, [load, key, attempt]);
 
   const loading = result.attempt !== attempt;
-  return { value: result.value, error: loading ? null : result.error, loading, reload: () => setAttempt(attempt + 1) };
+  return { value: result.value, error: loading ? null : result.error, reload: () => setAttempt(attempt + 1) };
 }

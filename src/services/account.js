@@ -1,9 +1,9 @@
-import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { createGuestApi } from '../api/index.js';
 import { prepareStorage } from './storage/format.js';
 import { MissingChunkError } from './storage/longList.js';
 import { unlessFull } from './storage/shelf.js';
+import { takeTurns } from './turns.js';
 import { clearCaches, openUser } from './user.js';
 
 const SESSION_ENDED = 'Your session has ended. Sign in again, and anything unsent will upload.';
@@ -12,7 +12,7 @@ const DELETED = 'Your account and its data have been deleted.';
 /** Who is signed in. `state.user` is their services, or null. */
 export function createAccount(device, locationAccess) {
   const api = createGuestApi(device.http);
-  const mutex = new Mutex();
+  const inTurn = takeTurns();
   const state = createStore(() => ({ started: false, failure: null, user: null, notice: null }));
   // Held in memory only, so that confirming the address can go straight on to signing in.
   let unconfirmed = null;
@@ -42,13 +42,12 @@ export function createAccount(device, locationAccess) {
     await clearCaches(device);
   }
 
-  const leave = (user, notice) =>
-    mutex.runExclusive(async () => {
-      if (state.getState().user !== user) return;
-      await clearAfter(user)
-        .catch(unlessFull)
-        .finally(() => state.setState({ user: null, notice }));
-    });
+  const leave = inTurn(async (user, notice) => {
+    if (state.getState().user !== user) return;
+    await clearAfter(user)
+      .catch(unlessFull)
+      .finally(() => state.setState({ user: null, notice }));
+  });
 
   async function restore() {
     await prepareStorage(device);
@@ -58,29 +57,30 @@ export function createAccount(device, locationAccess) {
     state.setState({ started: true, failure: null });
   }
 
+  const begin = inTurn(async ({ token, userId }) => {
+    if (state.getState().user) return;
+    await clearCaches(device);
+    await device.secret.set(JSON.stringify({ token, userId }));
+    const user = await enter({ token, userId });
+    user.records.refresh();
+    user.recording.watch();
+  });
+
   async function signIn(credentials) {
     unconfirmed = credentials;
-    const { token, userId } = await api.signIn(credentials);
+    const session = await api.signIn(credentials);
     unconfirmed = null;
-    await mutex.runExclusive(async () => {
-      if (state.getState().user) return;
-      await clearCaches(device);
-      await device.secret.set(JSON.stringify({ token, userId }));
-      const user = await enter({ token, userId });
-      user.records.refresh();
-      user.recording.watch();
-    });
+    await begin(session);
   }
 
   return {
     state,
 
     /** Opens what is stored, once, and resolves to the signed-in user, if any. */
-    start: () =>
-      mutex.runExclusive(async () => {
-        if (!state.getState().started) await restore().catch((failure) => state.setState({ failure }));
-        return state.getState().user;
-      }),
+    start: inTurn(async () => {
+      if (!state.getState().started) await restore().catch((failure) => state.setState({ failure }));
+      return state.getState().user;
+    }),
 
     signIn,
     resendCode: api.resend,

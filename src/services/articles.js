@@ -1,23 +1,22 @@
-import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { unlessFull } from './storage/shelf.js';
+import { takeTurns } from './turns.js';
 
 /** The published articles. The list is kept on the phone, and so is the text of each one that was read. */
 export async function openArticles({ api, shelf }) {
-  const mutex = new Mutex();
+  const inTurn = takeTurns();
   const texts = shelf.within('read');
   const stored = await shelf.read('list');
   const state = createStore(() => ({ list: stored }));
 
-  const fetch = () =>
-    mutex.runExclusive(async () => {
-      const list = await api.readArticles();
-      if (JSON.stringify(list) === JSON.stringify(state.getState().list)) return;
-      const withdrawn = (await texts.keys()).filter((id) => !list.some((article) => article.id === id));
-      await Promise.all(withdrawn.map(texts.remove));
-      await shelf.write('list', list).catch(unlessFull);
-      state.setState({ list });
-    });
+  const fetch = inTurn(async () => {
+    const list = await api.readArticles();
+    if (JSON.stringify(list) === JSON.stringify(state.getState().list)) return;
+    const withdrawn = (await texts.keys()).filter((id) => !list.some((article) => article.id === id));
+    await Promise.all(withdrawn.map(texts.remove));
+    await shelf.write('list', list).catch(unlessFull);
+    state.setState({ list });
+  });
 
   async function read(id) {
     const kept = await texts.read(id);

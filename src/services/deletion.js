@@ -1,5 +1,5 @@
-import { Mutex } from 'async-mutex';
 import { unlessFull } from './storage/shelf.js';
+import { takeTurns } from './turns.js';
 
 const MARK = 'deletion-asked';
 // The server may still be deleting after the phone has given up waiting.
@@ -7,29 +7,27 @@ const SLOWEST_DELETION_MS = 2 * 60_000;
 
 /** Deleting the account. The attempt is noted first, since the server may act on it and its reply be lost. */
 export async function openDeletion({ api, shelf, clock }) {
-  const mutex = new Mutex();
+  const inTurn = takeTurns();
   let askedAt = await shelf.read(MARK);
 
   return {
     isAsked: () => askedAt !== null,
 
-    request: () =>
-      mutex.runExclusive(async () => {
-        // Without this check, a session that had already ended would pass for a deleted account.
-        await api.readProfile();
-        askedAt = +clock.now();
-        await shelf.write(MARK, askedAt).catch(unlessFull);
-        await api.deleteAccount();
-      }),
+    request: inTurn(async () => {
+      // Without this check, a session that had already ended would pass for a deleted account.
+      await api.readProfile();
+      askedAt = +clock.now();
+      await shelf.write(MARK, askedAt).catch(unlessFull);
+      await api.deleteAccount();
+    }),
 
     /** Drops the note if the account still answers, so that a later 401 wipes nothing. */
-    settle: () =>
-      mutex.runExclusive(async () => {
-        if (askedAt === null || clock.now() - askedAt < SLOWEST_DELETION_MS) return;
-        await api.readProfile();
-        await shelf.remove(MARK);
-        askedAt = null;
-      }),
+    settle: inTurn(async () => {
+      if (askedAt === null || clock.now() - askedAt < SLOWEST_DELETION_MS) return;
+      await api.readProfile();
+      await shelf.remove(MARK);
+      askedAt = null;
+    }),
 
     /** The note goes last, so a wipe that is cut short is finished at the next start. */
     async wipePhone() {

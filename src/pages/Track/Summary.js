@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { adviseExercise, isOutOfTime, isTooShort, LONGEST_SESSION_MS } from '@wendwell/core';
+import { adviseExercise, isOutOfTime, isTooShort } from '@wendwell/core';
 import { WeekCard } from '../../components/exercise/WeekCard/index.js';
 import { Banner, Button, Columns, ConfirmButton, Page } from '../../components/index.js';
 import { ActivityFigures } from '../../components/tracking/ActivityFigures/index.js';
@@ -60,7 +60,7 @@ export function Summary({ session }) {
           message={`A session needs at least one minute and ${SHORTEST_DISTANCE[records.profile.units]}.`}
         />
       )}
-      {session.changedAt - session.startedAt >= LONGEST_SESSION_MS && (
+      {isOutOfTime(session, session.changedAt) && (
         <Banner message="This session stopped by itself at the limit of 6 hours." />
       )}
       <StorageNotice />

@@ -1,7 +1,7 @@
 import { COLLECTIONS } from '@wendwell/core';
-import { Mutex } from 'async-mutex';
 import { MissingChunkError } from '../storage/longList.js';
 import { StorageFullError, unlessFull } from '../storage/shelf.js';
+import { takeTurns } from '../turns.js';
 import { openOutbox } from './outbox.js';
 import { overlay } from './overlay.js';
 import { openRouteCache } from './routeCache.js';
@@ -16,7 +16,7 @@ export async function openEntries({ api, cacheShelf, outboxShelf, state }) {
   const caches = Object.fromEntries(
     await Promise.all(NAMES.map(async (name) => [name, await openRowCache(cacheShelf, name)])),
   );
-  const storing = new Mutex();
+  const inTurn = takeTurns();
 
   function publish(collection) {
     state.setState({
@@ -30,6 +30,8 @@ export async function openEntries({ api, cacheShelf, outboxShelf, state }) {
     for (const name of NAMES) await caches[name].store();
   }
 
+  const store = inTurn(() => outbox.forgetSettled(storeRows));
+
   /** Takes in what the server said. `sent` is the outbox item that it answers, if any. */
   async function accept(collection, changes, sent) {
     const { items = [], deletedIds = [] } = changes;
@@ -39,7 +41,7 @@ export async function openEntries({ api, cacheShelf, outboxShelf, state }) {
     await outbox.settle((item) => item === sent || deletedIds.includes(item.id));
     publish(collection);
     await routes.forget([...deletedIds, ...rewritten]).catch(unlessFull);
-    await storing.runExclusive(() => outbox.forgetSettled(storeRows)).catch(unlessFull);
+    await store().catch(unlessFull);
   }
 
   async function upload(collection, row, sent) {

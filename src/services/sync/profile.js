@@ -1,20 +1,19 @@
-import { Mutex } from 'async-mutex';
 import { unlessFull } from '../storage/shelf.js';
+import { takeTurns } from '../turns.js';
 
 /** The profile and the goal. They are read from a stored copy, and changed only through the server. */
 export async function openProfile({ api, cacheShelf, state }) {
   // One call at a time, so that a slow read can't land on top of a later write.
-  const mutex = new Mutex();
+  const inTurn = takeTurns();
   state.setState((await cacheShelf.read('profile')) ?? { profile: null, goal: null });
 
-  const take = (ask) =>
-    mutex.runExclusive(async () => {
-      const { profile, goal } = state.getState();
-      const next = { profile, goal, ...(await ask()) };
-      if (JSON.stringify(next) === JSON.stringify({ profile, goal })) return;
-      await cacheShelf.write('profile', next).catch(unlessFull);
-      state.setState(next);
-    });
+  const take = inTurn(async (ask) => {
+    const { profile, goal } = state.getState();
+    const next = { profile, goal, ...(await ask()) };
+    if (JSON.stringify(next) === JSON.stringify({ profile, goal })) return;
+    await cacheShelf.write('profile', next).catch(unlessFull);
+    state.setState(next);
+  });
 
   return {
     fetch: () =>

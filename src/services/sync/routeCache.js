@@ -1,11 +1,11 @@
-import { Mutex } from 'async-mutex';
 import { longList } from '../storage/longList.js';
+import { takeTurns } from '../turns.js';
 
 const KEPT_ROUTES = 30;
 
 /** The uploaded routes that were last saved or opened. Any other is fetched again. */
 export async function openRouteCache(shelf) {
-  const mutex = new Mutex();
+  const inTurn = takeTurns();
   let ids = (await shelf.read('index')) ?? [];
 
   async function keepOnly(kept) {
@@ -15,13 +15,13 @@ export async function openRouteCache(shelf) {
   }
 
   return {
-    read: (id) => mutex.runExclusive(async () => (await longList(shelf, id).read())?.items),
-    keep: (id, route) =>
-      mutex.runExclusive(async () => {
-        await keepOnly([...ids.filter((other) => other !== id), id].slice(-KEPT_ROUTES));
-        await longList(shelf, id).write(null, route);
-      }),
-    forget: (gone = ids) =>
-      mutex.runExclusive(() => gone.some((id) => ids.includes(id)) && keepOnly(ids.filter((id) => !gone.includes(id)))),
+    read: inTurn(async (id) => (await longList(shelf, id).read())?.items),
+    keep: inTurn(async (id, route) => {
+      await keepOnly([...ids.filter((other) => other !== id), id].slice(-KEPT_ROUTES));
+      await longList(shelf, id).write(null, route);
+    }),
+    forget: inTurn(
+      (gone = ids) => gone.some((id) => ids.includes(id)) && keepOnly(ids.filter((id) => !gone.includes(id))),
+    ),
   };
 }
